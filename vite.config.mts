@@ -1,0 +1,13 @@
+import react from '@vitejs/plugin-react';
+import {defineConfig} from 'vite';
+
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+export default defineConfig(({mode}) => ({
+  root: 'web',
+  plugins: [react()],
+  define: {global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production')},
+  resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
+  optimizeDeps: {rolldownOptions: {resolve: {extensions}}},
+  build: {outDir: '../dist/web', emptyOutDir: true},
+}));

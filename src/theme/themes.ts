@@ -1,0 +1,73 @@
+import {configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {darkColors, lightColors, type ColorTokens} from './colors';
+import {fontFamilies, typography} from './typography';
+
+function addAlpha(hexColor: string, alpha: number): string {
+  const alphaByte = Math.round(alpha * 255);
+  return hexColor + alphaByte.toString(16).padStart(2, '0');
+}
+
+function mapToMaterialRoles(colors: ColorTokens): Partial<MD3Theme['colors']> {
+  return {
+    primaryContainer: colors.surfaceRaised,
+    onPrimaryContainer: colors.accent,
+    secondary: colors.accent,
+    onSecondary: colors.background,
+    secondaryContainer: colors.surfaceRaised,
+    onSecondaryContainer: colors.text,
+    surfaceVariant: colors.surfaceRaised,
+    onBackground: colors.text,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.textSecondary,
+    outline: colors.textSecondary,
+    outlineVariant: colors.border,
+    error: colors.danger,
+    onError: colors.background,
+    inverseSurface: colors.text,
+    inverseOnSurface: colors.background,
+    inversePrimary: colors.background,
+    elevation: {
+      level0: colors.transparent,
+      level1: colors.surface,
+      level2: colors.surface,
+      level3: colors.surfaceRaised,
+      level4: colors.surfaceRaised,
+      level5: colors.surfaceRaised,
+    },
+  };
+}
+
+function createTheme(baseTheme: MD3Theme, colors: ColorTokens, fillAlpha: number) {
+  return {
+    ...baseTheme,
+    fonts: {...configureFonts({config: {fontFamily: fontFamilies.medium}}), ...typography},
+    colors: {...baseTheme.colors, ...mapToMaterialRoles(colors), ...colors},
+    /** Text and icon colors by `tone` prop. */
+    tones: {
+      default: colors.text,
+      secondary: colors.textSecondary,
+      accent: colors.accent,
+      success: colors.success,
+      warning: colors.warning,
+      danger: colors.danger,
+      highlight: colors.highlight,
+      onPrimary: colors.onPrimary,
+      inverse: colors.background,
+    },
+    /** Translucent backgrounds for text of the same tone. */
+    fills: {
+      secondary: addAlpha(colors.textSecondary, fillAlpha),
+      accent: addAlpha(colors.accent, fillAlpha),
+      success: addAlpha(colors.success, fillAlpha),
+      warning: addAlpha(colors.warning, fillAlpha),
+      danger: addAlpha(colors.danger, fillAlpha),
+    },
+  };
+}
+
+export const darkTheme = createTheme(MD3DarkTheme, darkColors, 0.14);
+export const lightTheme = createTheme(MD3LightTheme, lightColors, 0.1);
+
+export type AppTheme = typeof darkTheme;
+export type Tone = keyof AppTheme['tones'];
+export type FillTone = keyof AppTheme['fills'];

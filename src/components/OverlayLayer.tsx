@@ -1,0 +1,101 @@
+import {Activity, useContext, useEffect, useEffectEvent, useId, type ReactNode} from 'react';
+import {BackHandler, Keyboard, Modal, Platform, StyleSheet, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Portal} from 'react-native-paper';
+import {OverlayContext} from './overlayContext';
+import {ToastOutlet} from './ToastOutlet';
+
+interface ContainerProps {
+  /** The accessibility label of the dialog. */
+  label: string;
+  /** False while another route covers the layer. */
+  isFocused: boolean;
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** Modal traps focus and handles Escape. Activity hides it without discarding typed text. */
+function WebContainer({label, isFocused, onRequestClose, children}: ContainerProps) {
+  return (
+    <Activity mode={isFocused ? 'visible' : 'hidden'}>
+      <Modal transparent aria-label={label} onRequestClose={onRequestClose}>
+        {children}
+      </Modal>
+    </Activity>
+  );
+}
+
+/**
+ * Not a native Modal: while one is being dismissed, iOS cannot present another, nor the share
+ * sheet or the photo picker.
+ */
+function PhoneContainer({isFocused, onRequestClose, children}: ContainerProps) {
+  const requestClose = useEffectEvent(onRequestClose);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
+
+  return (
+    <View aria-modal={isFocused} onAccessibilityEscape={onRequestClose} style={styles.layer}>
+      {children}
+    </View>
+  );
+}
+
+const Container = Platform.OS === 'web' ? WebContainer : PhoneContainer;
+
+interface Props extends Omit<ContainerProps, 'isFocused'> {
+  isFocused?: boolean;
+  /** False during the exit animation. */
+  isOpen?: boolean;
+  /** Renders above the navigator. False for a layer that is itself a route. */
+  isInPortal?: boolean;
+}
+
+/** The full-screen modal container of a sheet or dialog. */
+export function OverlayLayer({
+  isFocused = true,
+  isOpen = true,
+  isInPortal = true,
+  children,
+  ...containerProps
+}: Props) {
+  const id = useId();
+  const {addLayer} = useContext(OverlayContext);
+
+  useEffect(() => {
+    if (isOpen && isFocused) {
+      return addLayer({id, isInPortal});
+    }
+  }, [addLayer, id, isFocused, isInPortal, isOpen]);
+
+  // A keyboard that is already open belongs to the screen below and would cover the layer.
+  useEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
+
+  const layer = (
+    <Container {...containerProps} isFocused={isFocused}>
+      <GestureHandlerRootView style={styles.layer}>
+        {children}
+        <ToastOutlet layerId={id} />
+      </GestureHandlerRootView>
+    </Container>
+  );
+
+  return isInPortal ? <Portal>{layer}</Portal> : layer;
+}
+
+const styles = StyleSheet.create({
+  layer: {flex: 1},
+});

@@ -1,0 +1,158 @@
+import {useState, type ReactNode} from 'react';
+import {Animated, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createThemedStyles} from '../theme/createThemedStyles';
+import {useAnimatedProgress} from '../theme/motion';
+import {contentWidths, radius, sizes, spacing} from '../theme/tokens';
+import {useIsDesktop} from '../theme/useIsDesktop';
+import {Backdrop} from './Backdrop';
+import {KeyboardAvoidingArea} from './KeyboardAvoidingArea';
+import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
+
+const DRAG_ACTIVATION_DISTANCE = 8;
+const DISMISS_DISTANCE = 100;
+const DISMISS_VELOCITY = 800;
+
+export interface SheetContentProps extends SheetHeaderProps {
+  /** Stays fixed under the content and above the keyboard. */
+  footer?: ReactNode;
+  /**
+   * For children that contain their own list: they are not wrapped in a scroll view, and the sheet
+   * takes its full height, so that it does not resize as the list is filtered.
+   */
+  hasOwnList?: boolean;
+  children: ReactNode;
+}
+
+interface Props extends SheetContentProps {
+  isOpen: boolean;
+  onRequestClose: () => void;
+  /** Called when the exit animation ends. */
+  onClosed: () => void;
+}
+
+/** The backdrop and draggable panel shared by Sheet and ModalSheet. */
+export function SheetPanel({
+  isOpen,
+  onRequestClose,
+  onClosed,
+  footer,
+  hasOwnList = false,
+  children,
+  ...headerProps
+}: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isDesktop = useIsDesktop();
+  const windowHeight = useWindowDimensions().height;
+  const [panelHeight, setPanelHeight] = useState(windowHeight);
+  const {progress, animateToTarget} = useAnimatedProgress(isOpen ? 1 : 0, {
+    initialValue: 0,
+    onFinish: isOpen ? undefined : onClosed,
+  });
+
+  const dragGesture = usePanGesture({
+    enabled: isOpen && !isDesktop,
+    activeOffsetY: DRAG_ACTIVATION_DISTANCE,
+    onUpdate: ({translationY}) => progress.setValue(1 - Math.max(translationY, 0) / panelHeight),
+    onDeactivate: ({translationY, velocityY, canceled}) => {
+      // The panel returns in case the request is refused; the exit animation replaces this one.
+      animateToTarget();
+      if (!canceled && (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY)) {
+        onRequestClose();
+      }
+    },
+  });
+
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isDesktop ? spacing.xl : panelHeight, 0],
+  });
+
+  return (
+    <>
+      <Backdrop opacity={progress} isAccessible={!isDesktop} onPress={onRequestClose} />
+      <KeyboardAvoidingArea>
+        <View
+          style={[
+            styles.container,
+            isDesktop && styles.dialogContainer,
+            {paddingTop: insets.top + spacing.xxl},
+          ]}
+        >
+          <Animated.View
+            onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.panel,
+              isDesktop && [styles.dialog, {opacity: progress}],
+              hasOwnList && styles.fullHeight,
+              {paddingBottom: insets.bottom, transform: [{translateY}]},
+            ]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false}>
+                <SheetHeader {...headerProps} onRequestClose={onRequestClose} />
+              </View>
+            </GestureDetector>
+            {hasOwnList ? (
+              <View style={styles.listContent}>{children}</View>
+            ) : (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.scrollContent}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingArea>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) =>
+  StyleSheet.create({
+    container: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      pointerEvents: 'box-none',
+    },
+    dialogContainer: {justifyContent: 'center', paddingBottom: spacing.xxl},
+    panel: {
+      flexShrink: 1,
+      width: '100%',
+      maxWidth: contentWidths.narrow,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      outlineStyle: 'solid',
+      outlineWidth: 1,
+      outlineColor: colors.border,
+      backgroundColor: colors.background,
+    },
+    dialog: {maxWidth: sizes.dialog, maxHeight: 780, borderRadius: radius.sheet},
+    fullHeight: {flexGrow: 1},
+    listContent: {
+      flex: 1,
+      gap: spacing.md,
+      paddingTop: spacing.xs,
+      paddingHorizontal: spacing.screen,
+    },
+    scrollContent: {
+      gap: spacing.lg,
+      paddingTop: spacing.xs,
+      paddingHorizontal: spacing.screen,
+      paddingBottom: spacing.screen,
+    },
+    footer: {
+      gap: spacing.sm,
+      paddingTop: spacing.xs,
+      paddingHorizontal: spacing.screen,
+      paddingBottom: spacing.lg,
+    },
+  }),
+);

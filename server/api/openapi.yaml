@@ -1098,7 +1098,7 @@ paths:
 
   /email-unsubscriptions:
     post:
-      tags: [notification]
+      tags: [account]
       operationId: unsubscribeFromEmail
       summary: Turn notifyByEmail off from the link in an e-mail (RFC 8058)
       security: []

@@ -1,0 +1,90 @@
+package mail
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"strings"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+)
+
+// Shorter than the app's 15-second timeout, so that sign-in can report the failure.
+const smtpTimeout = 8 * time.Second
+
+// Encryption is how the SMTP connection is secured.
+type Encryption string
+
+// The accepted values of SMTPMailer.Encryption.
+const (
+	EncryptionSTARTTLS Encryption = "starttls"
+	EncryptionTLS      Encryption = "tls"
+	EncryptionNone     Encryption = "none"
+)
+
+// ErrRecipientRejected means that the SMTP server permanently refused the address.
+var ErrRecipientRejected = errors.New("SMTP server rejected the recipient")
+
+// SMTPMailer is the production Mailer.
+type SMTPMailer struct {
+	Host       string
+	Port       int
+	Encryption Encryption
+	Username   string
+	Password   string
+	From       string
+}
+
+// Send implements Mailer. Each message has its own connection, so none waits behind another.
+func (m SMTPMailer) Send(ctx context.Context, message Message) error {
+	err := m.deliverMessage(ctx, message)
+	if err == nil {
+		return nil
+	}
+	if sendError, isSendError := errors.AsType[*gomail.SendError](err); isSendError &&
+		sendError.Reason == gomail.ErrSMTPRcptTo && !sendError.IsTemp() {
+		return ErrRecipientRejected
+	}
+	// Callers log the error, and logs hold no e-mail address.
+	return fmt.Errorf("send mail through %s:%d: %s", m.Host, m.Port, strings.ReplaceAll(err.Error(), message.To, "recipient"))
+}
+
+func (m SMTPMailer) deliverMessage(ctx context.Context, message Message) error {
+	envelope := gomail.NewMsg()
+	if err := errors.Join(envelope.From(m.From), envelope.To(message.To)); err != nil {
+		return err
+	}
+	envelope.Subject(message.Subject)
+	envelope.SetBodyString(gomail.TypeTextPlain, message.Text)
+	envelope.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
+	if message.OneClickUnsubscribeURL != "" {
+		envelope.SetGenHeaderPreformatted(gomail.HeaderListUnsubscribe, "<"+message.OneClickUnsubscribeURL+">")
+		envelope.SetGenHeader(gomail.HeaderListUnsubscribePost, "List-Unsubscribe=One-Click")
+	}
+
+	client, err := gomail.NewClient(m.Host, m.buildClientOptions()...)
+	if err != nil {
+		return err
+	}
+	return client.DialAndSendWithContext(ctx, envelope)
+}
+
+func (m SMTPMailer) buildClientOptions() []gomail.Option {
+	options := []gomail.Option{gomail.WithPort(m.Port), gomail.WithTimeout(smtpTimeout)}
+	authType := gomail.SMTPAuthAutoDiscover
+	switch m.Encryption {
+	case EncryptionSTARTTLS:
+		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
+	case EncryptionTLS:
+		options = append(options, gomail.WithSSL())
+	case EncryptionNone:
+		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+		// go-mail sends PLAIN credentials unencrypted only to a loopback host.
+		authType = gomail.SMTPAuthPlain
+	}
+	if m.Username != "" {
+		options = append(options, gomail.WithSMTPAuth(authType), gomail.WithUsername(m.Username), gomail.WithPassword(m.Password))
+	}
+	return options
+}

@@ -1,0 +1,3 @@
+export function buildList<Item>(items: Item[] = [], hasMore = false) {
+  return {items, hasMore};
+}

@@ -1,0 +1,67 @@
+import {useImperativeHandle, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, Platform, StyleSheet, View, type ViewInstance} from 'react-native';
+import {Button} from '../../components/Button';
+import {ModalSheet} from '../../components/ModalSheet';
+import {SelectField} from '../../components/SelectField';
+import {useFormatters} from '../../i18n/formatters';
+import {mdiCalendarBlankOutline, mdiClockOutline} from '../../theme/icons.generated';
+import type {DateFieldProps} from '../types';
+import {IosDatePicker} from './IosDatePicker';
+import {openAndroidDatePicker} from './openAndroidDatePicker';
+
+export function DateField({label, hint, error, isClearable, ref, ...pickerProps}: DateFieldProps) {
+  const {mode, value, onChange} = pickerProps;
+  const {t} = useTranslation();
+  const {formatDate, formatDateTime} = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const fieldRef = useRef<ViewInstance>(null);
+  useImperativeHandle(ref, () => ({focus: () => fieldRef.current?.focus()}), []);
+
+  const formatValue = {date: formatDate, time: String, datetime: formatDateTime}[mode];
+
+  function openPicker() {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') {
+      void openAndroidDatePicker(pickerProps);
+    } else {
+      setIsSheetOpen(true);
+    }
+  }
+
+  function submitSheet(selectedValue: string) {
+    setIsSheetOpen(false);
+    onChange(selectedValue);
+  }
+
+  return (
+    <View>
+      <SelectField
+        ref={fieldRef}
+        label={label}
+        hint={hint}
+        error={error}
+        value={value && formatValue(value)}
+        placeholder={t(`dateField.${mode}`)}
+        icon={mode === 'time' ? mdiClockOutline : mdiCalendarBlankOutline}
+        onPress={openPicker}
+      />
+      {isClearable && value !== '' && (
+        <Button
+          variant="link"
+          label={t('clear')}
+          aria-label={t('dateField.clear', {label})}
+          onPress={() => onChange('')}
+          style={styles.clearButton}
+        />
+      )}
+      <ModalSheet title={label} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        <IosDatePicker {...pickerProps} onChange={submitSheet} />
+      </ModalSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clearButton: {alignSelf: 'flex-end'},
+});

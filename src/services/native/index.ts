@@ -1,0 +1,28 @@
+import type {Services} from '../types';
+import {cache} from './cache';
+import {createConnectivity} from './connectivity';
+import {DateField} from './DateField';
+import {deviceLanguage} from './deviceLanguage';
+import {filePicker} from './filePicker';
+import {links} from './links';
+import {location} from './location';
+import {photoPicker} from './photoPicker';
+import {sharing} from './sharing';
+import {tokenStore} from './tokenStore';
+
+export function createNativeServices(serverUrl: string): Services {
+  return {
+    serverUrl,
+    httpAdapter: 'xhr',
+    tokenStore,
+    cache,
+    connectivity: createConnectivity(serverUrl),
+    deviceLanguage,
+    location,
+    sharing,
+    links,
+    photoPicker,
+    filePicker,
+    DateField,
+  };
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER: not built yet.
+export function DiscoverScreen() {
+  return null;
+}

@@ -1,0 +1,65 @@
+import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {useEffect, useMemo, useState} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
+import {OverlayProvider} from '../components/OverlayProvider';
+import {useServices} from '../services/ServicesProvider';
+import {useIsDesktop} from '../theme/useIsDesktop';
+import {useNavigationTheme} from '../theme/useNavigationTheme';
+import {preloadLazyScreens} from './createLazyScreen';
+import {createLinking} from './linking';
+import {RootStack} from './RootStack';
+import {Sidebar} from './Sidebar';
+
+// Leaves the network to the first screen's own requests.
+const PRELOAD_DELAY_MS = 2000;
+
+const documentTitle = {
+  formatter: (options?: {title?: string}) =>
+    options?.title ? `${options.title} · Korak` : 'Korak',
+};
+
+export function Navigation() {
+  const {serverUrl} = useServices();
+  const linking = useMemo(() => createLinking(serverUrl), [serverUrl]);
+  const theme = useNavigationTheme();
+  const isDesktop = useIsDesktop();
+  const containerRef = useNavigationContainerRef();
+  const [currentRouteName, setCurrentRouteName] = useState<string>();
+
+  function trackCurrentRoute() {
+    setCurrentRouteName(containerRef.getCurrentRoute()?.name);
+  }
+
+  useEffect(() => {
+    // A phone bundle already contains every screen.
+    if (Platform.OS === 'web') {
+      const timer = setTimeout(preloadLazyScreens, PRELOAD_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, []);
+
+  return (
+    <NavigationContainer
+      ref={containerRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={documentTitle}
+      onReady={trackCurrentRoute}
+      onStateChange={trackCurrentRoute}
+    >
+      <OverlayProvider>
+        <View style={styles.row}>
+          {isDesktop && <Sidebar currentRouteName={currentRouteName} />}
+          <View role="main" style={styles.main}>
+            <RootStack />
+          </View>
+        </View>
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flex: 1, flexDirection: 'row'},
+  main: {flex: 1},
+});

@@ -1,0 +1,60 @@
+import {useEffect, useState, type ComponentType} from 'react';
+import {StyleSheet} from 'react-native';
+import {Screen} from '../components/Screen';
+import {Spinner} from '../components/Spinner';
+import {ScreenFailure} from './ScreenFailure';
+
+const loaders: (() => Promise<void>)[] = [];
+
+/**
+ * Loads a screen's code on first use. Unlike React.lazy it can retry a failed download, and it
+ * renders a preloaded screen without showing the fallback first.
+ */
+export function createLazyScreen<Props extends object>(
+  importScreen: () => Promise<ComponentType<Props>>,
+) {
+  let LoadedScreen: ComponentType<Props> | undefined;
+  async function loadScreen() {
+    LoadedScreen = await importScreen();
+  }
+  loaders.push(loadScreen);
+
+  return function LazyScreen(props: Props) {
+    const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(
+      LoadedScreen ? 'loaded' : 'loading',
+    );
+
+    useEffect(() => {
+      if (status === 'loading') {
+        loadScreen().then(
+          () => setStatus('loaded'),
+          error => {
+            console.error('Failed to load a screen module', error);
+            setStatus('failed');
+          },
+        );
+      }
+    }, [status]);
+
+    if (LoadedScreen) {
+      return <LoadedScreen {...props} />;
+    }
+    if (status === 'failed') {
+      return <ScreenFailure onRetry={() => setStatus('loading')} />;
+    }
+    return (
+      <Screen>
+        <Spinner style={styles.spinner} />
+      </Screen>
+    );
+  };
+}
+
+/** Downloads every screen, so that each opens at once and also offline. */
+export async function preloadLazyScreens() {
+  await Promise.allSettled(loaders.map(loadScreen => loadScreen()));
+}
+
+const styles = StyleSheet.create({
+  spinner: {flex: 1},
+});

@@ -28,6 +28,7 @@ var (
 	dataDirectory = flag.String("data-directory", "dev/data", "directory of the database and photos")
 	shouldSeed    = flag.Bool("seed", true, "fill an empty database with sample data")
 	publicURL     = flag.String("public-url", "http://localhost:5173", "origin of the web client, for links in mail")
+	webDirectory  = flag.String("web-directory", "", "directory of a built web client to serve; empty serves only the API")
 )
 
 // devServer is the application with the stand-ins that the /dev routes inspect.
@@ -67,9 +68,10 @@ func runServer() error {
 	}
 
 	config := app.Config{
-		PublicURL:  *publicURL,
-		SigningKey: signingKey,
-		Operator:   api.Operator{Name: "Korak development server", ContactEmail: "operator@example.org"},
+		PublicURL:    *publicURL,
+		SigningKey:   signingKey,
+		Operator:     api.Operator{Name: "Korak development server", ContactEmail: "operator@example.org"},
+		WebDirectory: *webDirectory,
 	}
 	dependencies := app.Dependencies{DB: server.db, Mailer: server.mailer, WrapPushSender: server.pushSender.WrapSender}
 	if server.app, err = app.New(config, dependencies); err != nil {

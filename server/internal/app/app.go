@@ -22,6 +22,8 @@ type Config struct {
 	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies []string
 	Operator       api.Operator
+	// WebDirectory holds the built web client. When it is empty, only the API is served.
+	WebDirectory string
 }
 
 // Dependencies holds what an entry point constructs. The dev entry and tests pass stand-ins.

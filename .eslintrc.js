@@ -1,4 +1,14 @@
-const sharedDirectories = ['api', 'components', 'hooks', 'i18n', 'services', 'theme', 'utils'];
+const sharedDirectories = [
+  'api',
+  'components',
+  'forms',
+  'hooks',
+  'i18n',
+  'services',
+  'state',
+  'theme',
+  'utils',
+];
 
 module.exports = {
   root: true,

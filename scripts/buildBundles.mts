@@ -14,9 +14,23 @@ for (const platform of ['android', 'ios']) {
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
   execFileSync(
     'npx',
-    ['react-native', 'bundle', `--platform=${platform}`, '--entry-file=index.js', '--dev=false', '--minify=false', `--bundle-output=${bundlePath}`, `--sourcemap-output=${bundlePath}.map`, `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`],
+    [
+      'react-native',
+      'bundle',
+      `--platform=${platform}`,
+      '--entry-file=index.js',
+      '--dev=false',
+      '--minify=false',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+      `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
+    ],
     {stdio: 'inherit'},
   );
-  execFileSync(compilerPath, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath], {stdio: 'inherit'});
+  execFileSync(
+    compilerPath,
+    ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath],
+    {stdio: 'inherit'},
+  );
   console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`);
 }

@@ -34,7 +34,11 @@ export function RootStack() {
       })}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="SignIn" component={lazy.SignInScreen} />
+      <Stack.Screen
+        name="SignIn"
+        component={lazy.SignInScreen}
+        options={{presentation: 'containedModal'}}
+      />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="SchoolDetail" component={lazy.SchoolDetailScreen} />
       <Stack.Screen name="TeacherDetail" component={lazy.TeacherDetailScreen} />

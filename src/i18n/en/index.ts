@@ -25,6 +25,7 @@ import registrations from './registrations';
 import search from './search';
 import statistics from './statistics';
 import team from './team';
+import venue from './venue';
 
 export default {
   account,
@@ -54,4 +55,5 @@ export default {
   search,
   statistics,
   team,
+  venue,
 };

@@ -24,7 +24,12 @@ export async function startDevServer({isSeeded = false} = {}) {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'korak-e2e-'));
   const child = spawn(
     DEV_SERVER_PATH,
-    ['-address=127.0.0.1:0', `-data-directory=${dataDirectory}`, '-web-directory=dist/web', `-seed=${isSeeded}`],
+    [
+      '-address=127.0.0.1:0',
+      `-data-directory=${dataDirectory}`,
+      '-web-directory=dist/web',
+      `-seed=${isSeeded}`,
+    ],
     {stdio: ['ignore', 'pipe', 'inherit']},
   );
   const exited = once(child, 'exit');

@@ -1,1 +1,7 @@
-export default {};
+export default {
+  follow: 'Spremljaj',
+  following: 'Spremljaš',
+  followName: 'Spremljaj: {{name}}',
+  pendingFollow: 'Spremljanje se vklopi takoj po prijavi.',
+  pendingUnfollow: 'Spremljanje se izklopi takoj po prijavi.',
+};

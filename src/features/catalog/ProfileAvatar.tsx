@@ -1,0 +1,17 @@
+import type {ProfileCard} from '../../api/schema';
+import {Avatar} from '../../components/Avatar';
+import {usePhotoUrl} from '../../hooks/usePhotoUrl';
+import {useStyleCatalog} from './useStyleCatalog';
+
+interface Props {
+  profile: Pick<ProfileCard, 'name' | 'styles' | 'photoUrl'>;
+  size?: number;
+}
+
+/** The photo of a school or teacher, or initials on the palette of their first style. */
+export function ProfileAvatar({profile, size}: Props) {
+  const family = useStyleCatalog().getFamily(profile.styles);
+  const photoUrl = usePhotoUrl(profile.photoUrl, 'card');
+
+  return <Avatar name={profile.name} family={family} photoUrl={photoUrl} size={size} />;
+}

@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import {FormField} from '../../components/FormField';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {useFormatters} from '../../i18n/formatters';
+import {OriginChips} from './OriginChips';
+import {RADIUS_OPTIONS_KM, type SearchArea} from './searchArea';
+
+interface Props {
+  label?: string;
+  value: SearchArea;
+  onChange: (area: SearchArea) => void;
+}
+
+/** Chooses "Near me" or a city, and then a radius around it. */
+export function SearchAreaField({label, value, onChange}: Props) {
+  const {t} = useTranslation('location');
+  const {formatDistance} = useFormatters();
+
+  return (
+    <FormField label={label}>
+      <OriginChips value={value.origin} onChange={origin => onChange({...value, origin})} />
+      {value.origin && (
+        <SegmentedControl
+          label={t('radius')}
+          options={RADIUS_OPTIONS_KM.map(radiusKm => ({
+            value: radiusKm,
+            label: formatDistance(radiusKm),
+          }))}
+          value={value.radiusKm}
+          onChange={radiusKm => onChange({...value, radiusKm})}
+        />
+      )}
+    </FormField>
+  );
+}

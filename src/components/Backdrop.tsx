@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function Backdrop({opacity, isAccessible = false, onPress}: Props) {
-  const {t} = useTranslation('components');
+  const {t} = useTranslation('common');
   const styles = useStyles();
 
   return (

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: 10},
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 10},
 });

@@ -22,7 +22,7 @@ export function ConfirmDialog({
   isDestructive = false,
   onAnswer,
 }: Props) {
-  const {t} = useTranslation('components');
+  const {t} = useTranslation('common');
   const styles = useStyles();
   const {progress} = useAnimatedProgress(1, {initialValue: 0});
   const scale = progress.interpolate({inputRange: [0, 1], outputRange: [0.94, 1]});
@@ -61,7 +61,7 @@ export function ConfirmDialog({
 
 const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
-    container: {flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.screen},
+    container: {flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl},
     dialog: {
       width: '100%',
       maxWidth: 420,
@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({colors}) =>
       borderRadius: radius.sheet,
       borderWidth: 1,
       borderColor: colors.border,
-      backgroundColor: colors.background,
+      backgroundColor: colors.surface,
     },
     content: {gap: spacing.sm, padding: spacing.xl},
     actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: spacing.lg},

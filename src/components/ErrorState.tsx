@@ -18,7 +18,7 @@ export function ErrorState({
   isRetrying,
   ...messageProps
 }: Props) {
-  const {t} = useTranslation('components');
+  const {t} = useTranslation('common');
 
   return (
     <StateMessage

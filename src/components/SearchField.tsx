@@ -12,7 +12,7 @@ interface Props extends TextFieldProps {
 
 /** `label` is also the default placeholder. */
 export function SearchField(props: Props) {
-  const {t} = useTranslation('components');
+  const {t} = useTranslation('common');
   const {label, value, onChangeText} = props;
 
   return (

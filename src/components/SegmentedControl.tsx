@@ -6,6 +6,9 @@ import {Touchable} from './Touchable';
 
 const SEGMENT_INSET = 3;
 
+/** Gives short labels equal widths, and leaves room for one long label. */
+const MIN_WIDTH_BY_OPTION_COUNT: Record<number, `${number}%`> = {2: '42%', 3: '26%'};
+
 interface Props<Value> {
   /** The accessibility label of the group. */
   label: string;
@@ -24,6 +27,7 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: Props<Value>) {
   const styles = useStyles();
+  const minWidth = MIN_WIDTH_BY_OPTION_COUNT[options.length] ?? sizes.touchTarget;
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -35,7 +39,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, {minWidth}]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="control" tone={isSelected ? 'onPrimary' : 'secondary'} align="center">

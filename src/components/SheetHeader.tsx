@@ -21,7 +21,7 @@ export function SheetHeader({
   action,
   onRequestClose,
 }: SheetHeaderProps & {onRequestClose: () => void}) {
-  const {t} = useTranslation('components');
+  const {t} = useTranslation('common');
   const styles = useStyles();
   const isDesktop = useIsDesktop();
 

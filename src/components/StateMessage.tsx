@@ -37,8 +37,10 @@ export function StateMessage({
       </View>
       {(action || secondaryAction) && (
         <View style={styles.actions}>
-          {action && <Button {...action} />}
-          {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+          {action && <Button style={styles.action} {...action} />}
+          {secondaryAction && (
+            <Button variant="secondary" style={styles.action} {...secondaryAction} />
+          )}
         </View>
       )}
     </View>
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   text: {width: '100%', maxWidth: 360, gap: spacing.sm},
+  action: {minWidth: 144},
   actions: {
     alignSelf: 'stretch',
     flexDirection: 'row',

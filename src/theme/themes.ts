@@ -1,4 +1,4 @@
-import {configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {configureFonts, type MD3Theme} from 'react-native-paper';
 import {darkColors, lightColors, type ColorTokens} from './colors';
 import {fontFamilies, typography} from './typography';
 
@@ -7,14 +7,21 @@ function addAlpha(hexColor: string, alpha: number): string {
   return hexColor + alphaByte.toString(16).padStart(2, '0');
 }
 
-function mapToMaterialRoles(colors: ColorTokens): Partial<MD3Theme['colors']> {
+function mapToMaterialRoles(colors: ColorTokens): MD3Theme['colors'] {
   return {
+    ...colors,
     primaryContainer: colors.surfaceRaised,
     onPrimaryContainer: colors.accent,
     secondary: colors.accent,
     onSecondary: colors.background,
     secondaryContainer: colors.surfaceRaised,
     onSecondaryContainer: colors.text,
+    tertiary: colors.success,
+    onTertiary: colors.background,
+    tertiaryContainer: colors.surfaceRaised,
+    onTertiaryContainer: colors.success,
+    surfaceDisabled: colors.border,
+    onSurfaceDisabled: colors.textSecondary,
     surfaceVariant: colors.surfaceRaised,
     onBackground: colors.text,
     onSurface: colors.text,
@@ -23,6 +30,9 @@ function mapToMaterialRoles(colors: ColorTokens): Partial<MD3Theme['colors']> {
     outlineVariant: colors.border,
     error: colors.danger,
     onError: colors.background,
+    errorContainer: colors.surfaceRaised,
+    onErrorContainer: colors.danger,
+    shadow: colors.scrim,
     inverseSurface: colors.text,
     inverseOnSurface: colors.background,
     inversePrimary: colors.background,
@@ -37,11 +47,17 @@ function mapToMaterialRoles(colors: ColorTokens): Partial<MD3Theme['colors']> {
   };
 }
 
-function createTheme(baseTheme: MD3Theme, colors: ColorTokens, fillAlpha: number) {
+// PaperProvider adds the remaining Material defaults. Importing MD3DarkTheme or MD3LightTheme
+// instead would bundle all of Paper, because its Babel plugin has no mapping for them.
+function createTheme(colorScheme: 'dark' | 'light') {
+  const isDark = colorScheme === 'dark';
+  const colors = isDark ? darkColors : lightColors;
+  const fillAlpha = isDark ? 0.14 : 0.1;
+
   return {
-    ...baseTheme,
+    dark: isDark,
     fonts: {...configureFonts({config: {fontFamily: fontFamilies.medium}}), ...typography},
-    colors: {...baseTheme.colors, ...mapToMaterialRoles(colors), ...colors},
+    colors: {...colors, ...mapToMaterialRoles(colors)},
     /** Text and icon colors by `tone` prop. */
     tones: {
       default: colors.text,
@@ -65,8 +81,8 @@ function createTheme(baseTheme: MD3Theme, colors: ColorTokens, fillAlpha: number
   };
 }
 
-export const darkTheme = createTheme(MD3DarkTheme, darkColors, 0.14);
-export const lightTheme = createTheme(MD3LightTheme, lightColors, 0.1);
+export const darkTheme = createTheme('dark');
+export const lightTheme = createTheme('light');
 
 export type AppTheme = typeof darkTheme;
 export type Tone = keyof AppTheme['tones'];

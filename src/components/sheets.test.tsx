@@ -1,0 +1,129 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {createRef, useState} from 'react';
+import {DeviceEventEmitter, Platform} from 'react-native';
+import {ThemeProvider} from '../theme/ThemeProvider';
+import {ActionSheet} from './ActionSheet';
+import {Button} from './Button';
+import {OverlayProvider} from './OverlayProvider';
+import {Sheet} from './Sheet';
+
+function Menu({onShare}) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Button label="More" onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        title="Options"
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={[{label: 'Share', onPress: onShare}]}
+      />
+    </>
+  );
+}
+
+function renderSheet(sheetProps) {
+  const onClose = jest.fn();
+  const onShare = jest.fn();
+  render(
+    <ThemeProvider>
+      <NavigationContainer>
+        <OverlayProvider>
+          <Sheet title="Register" onClose={onClose} {...sheetProps}>
+            <Menu onShare={onShare} />
+          </Sheet>
+        </OverlayProvider>
+      </NavigationContainer>
+    </ThemeProvider>,
+  );
+  return {onClose, onShare};
+}
+
+async function finishAnimations() {
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+async function pressButton(name) {
+  await userEvent.press(screen.getByRole('button', {name}));
+  await finishAnimations();
+}
+
+async function pressHardwareBack() {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  await finishAnimations();
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('Sheet', () => {
+  it('closes when the backdrop is pressed', async () => {
+    const {onClose} = renderSheet();
+
+    await pressButton('Close');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays open when canClose resolves to false', async () => {
+    const {onClose} = renderSheet({canClose: async () => false});
+
+    await pressButton('Close');
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('closes through its ref regardless of canClose', async () => {
+    const ref = createRef();
+    const {onClose} = renderSheet({ref, canClose: () => false});
+
+    act(() => ref.current.close());
+    await finishAnimations();
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('ActionSheet', () => {
+  it('runs the pressed action and closes', async () => {
+    const {onShare} = renderSheet();
+    await pressButton('More');
+
+    await pressButton('Share');
+
+    expect(onShare).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Options')).not.toBeOnTheScreen();
+  });
+
+  it('hides the content below it from screen readers', async () => {
+    renderSheet();
+
+    await pressButton('More');
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Options');
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe('the hardware back button', () => {
+    it('closes a Sheet', async () => {
+      const {onClose} = renderSheet();
+
+      await pressHardwareBack();
+
+      expect(onClose).toHaveBeenCalledTimes(1);
+    });
+
+    it('closes only the top sheet', async () => {
+      const {onClose} = renderSheet();
+      await pressButton('More');
+
+      await pressHardwareBack();
+
+      expect(screen.queryByText('Options')).not.toBeOnTheScreen();
+      expect(onClose).not.toHaveBeenCalled();
+    });
+  });
+}

@@ -1,9 +1,9 @@
-import {CommonActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {baseApi} from '../api/baseApi';
 import {useAppDispatch, useAppStore} from '../state/hooks';
 import {usePendingActionRef, type ActionSummary} from '../state/PendingActionProvider';
-import {selectAccountId, selectIsSignInComplete} from '../state/sessionSlice';
+import {hasAccountLeft, selectIsSignInComplete} from '../state/sessionSlice';
 
 /**
  * Returns a function that opens sign-in and, once it closes, resolves to whether a pending action
@@ -17,16 +17,14 @@ export function useRequestSignIn() {
 
   return useCallback(
     async (summary?: ActionSummary): Promise<boolean> => {
-      const previousAccountId = selectAccountId(store.getState());
+      const previousSession = store.getState().session;
       await new Promise<void>(resolve => {
         pendingActionRef.current = {summary, onSignInClosed: resolve};
-        navigation.dispatch(CommonActions.navigate('SignIn'));
+        navigation.navigate('SignIn');
       });
 
       const state = store.getState();
-      const isOtherAccount =
-        previousAccountId !== null && previousAccountId !== selectAccountId(state);
-      if (!selectIsSignInComplete(state) || isOtherAccount) {
+      if (!selectIsSignInComplete(state) || hasAccountLeft(previousSession, state.session)) {
         return false;
       }
       // The refetches that sign-in started would otherwise overwrite an optimistic update.

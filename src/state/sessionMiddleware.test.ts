@@ -101,3 +101,13 @@ it('fetches the user at startup when only the token is stored', async () => {
 
   expect(selectCurrentUser(store.getState())).toEqual(user);
 });
+
+it("keeps another tab's newer token when this tab's session expires", async () => {
+  const {store, services} = await createTestStore({user});
+  await services.tokenStore.setToken('newer-token');
+
+  store.dispatch(sessionExpired(STORED_TOKEN));
+  await advanceClock(0);
+
+  expect(await services.tokenStore.getToken()).toBe('newer-token');
+});

@@ -5,8 +5,8 @@ import {tagTypes} from '../api/tags';
 import type {Services} from '../services/types';
 import {syncLanguage} from './language';
 import type {AppDispatch, RootState} from './rootReducer';
-import {sessionStarted, userReceived} from './sessionSlice';
-import {clearSession, saveUser} from './sessionStorage';
+import {hasAccountLeft, sessionStarted, userReceived} from './sessionSlice';
+import {saveSession} from './sessionStorage';
 
 const {getCurrentUser, updateCurrentUser} = currentUserApi.endpoints;
 
@@ -18,26 +18,16 @@ export function createSessionMiddleware(services: Services) {
     predicate: (_action, state, previousState) => state.session !== previousState.session,
     effect: async (_action, {dispatch, getState, getOriginalState}) => {
       const previous = getOriginalState().session;
-      const {token, user, accountId} = getState().session;
-      const hasAccountLeft = previous.accountId !== null && previous.accountId !== accountId;
-      const hasTokenChanged = previous.token !== token;
+      const {session} = getState();
 
-      if (hasAccountLeft) {
+      if (hasAccountLeft(previous, session)) {
         dispatch(baseApi.util.resetApiState());
-      } else if (hasTokenChanged) {
+      } else if (previous.token !== session.token) {
         // Unlike a reset, this keeps data on screen during the refetch, so open forms stay mounted.
         dispatch(baseApi.util.invalidateTags([...tagTypes]));
       }
 
-      if (hasAccountLeft || !token) {
-        await clearSession(services);
-      }
-      if (token && hasTokenChanged) {
-        await services.tokenStore.setToken(token);
-      }
-      if (user) {
-        await saveUser(services, user);
-      }
+      await saveSession(services, previous, session);
     },
   });
 

@@ -50,3 +50,8 @@ export const sessionSlice = createSlice({
 export const {sessionStarted, userReceived, sessionExpired, sessionEnded} = sessionSlice.actions;
 export const {selectToken, selectCurrentUser, selectAccountId, selectIsSignInComplete} =
   sessionSlice.selectors;
+
+/** True after sign-out or a switch of accounts, and false while a session is merely expired. */
+export function hasAccountLeft(previous: SessionState, session: SessionState): boolean {
+  return previous.accountId !== null && previous.accountId !== session.accountId;
+}

@@ -6,7 +6,7 @@ import {
   readCachedValue,
   writeCachedValue,
 } from '../utils/cache';
-import type {SessionState} from './sessionSlice';
+import {hasAccountLeft, type SessionState} from './sessionSlice';
 
 // The cached user lets the app start signed in without a network.
 const USER_CACHE_KEY = getAccountCacheKey('user');
@@ -26,4 +26,28 @@ export async function saveUser({cache}: Storage, user: User): Promise<void> {
 
 export async function clearSession({tokenStore, cache}: Storage): Promise<void> {
   await Promise.all([tokenStore.clearToken(), clearAccountCache(cache)]);
+}
+
+export async function saveSession(
+  storage: Storage,
+  previous: SessionState,
+  session: SessionState,
+): Promise<void> {
+  if (!session.token) {
+    // Another browser tab may have stored a newer session, which must survive.
+    const storedToken = await storage.tokenStore.getToken();
+    if (storedToken === null || storedToken === previous.token) {
+      await clearSession(storage);
+    }
+    return;
+  }
+  if (hasAccountLeft(previous, session)) {
+    await clearAccountCache(storage.cache);
+  }
+  if (session.token !== previous.token) {
+    await storage.tokenStore.setToken(session.token);
+  }
+  if (session.user) {
+    await saveUser(storage, session.user);
+  }
 }

@@ -13,7 +13,7 @@ var zoneNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*){0,2}$`)
 
 var zonesByName sync.Map
 
-// LoadZone returns the IANA time zone with the given name. Each zone is parsed once.
+// LoadZone returns the IANA time zone with the given name. One name always gives the same pointer.
 func LoadZone(name string) (*time.Location, error) {
 	if zone, isCached := zonesByName.Load(name); isCached {
 		return zone.(*time.Location), nil
@@ -25,6 +25,6 @@ func LoadZone(name string) (*time.Location, error) {
 	if err != nil {
 		return nil, err
 	}
-	zonesByName.Store(name, zone)
-	return zone, nil
+	cachedZone, _ := zonesByName.LoadOrStore(name, zone)
+	return cachedZone.(*time.Location), nil
 }

@@ -10,6 +10,7 @@ import (
 
 	"korak/server/internal/account"
 	"korak/server/internal/database"
+	"korak/server/internal/event"
 	"korak/server/internal/ratelimit"
 )
 
@@ -22,6 +23,7 @@ type job struct {
 
 func (a *App) listJobs() []job {
 	return []job{
+		{"refresh event listings", "@every 5m", a.bindDatabase(event.RefreshListings)},
 		{"delete expired credentials", "@hourly", a.bindDatabase(account.DeleteExpiredCredentials)},
 		{"delete expired rate limit entries", "@hourly", a.bindDatabase(ratelimit.DeleteExpiredEntries)},
 	}

@@ -9,15 +9,7 @@ import (
 	"korak/server/internal/realtime"
 )
 
-const (
-	// WaitlistPosition is the position, counted from 1, of a waitlisted row of registrations, and NULL for any other.
-	WaitlistPosition = `CASE registrations.status WHEN 'waitlisted' THEN (
-		SELECT count(*) FROM registrations AS waitlist
-		WHERE waitlist.event_id = registrations.event_id AND waitlist.status = 'waitlisted'
-			AND waitlist.sequence <= registrations.sequence) END`
-
-	isActive = `registrations.status IN ('confirmed', 'waitlisted')`
-)
+const isActive = `registrations.status IN ('confirmed', 'waitlisted')`
 
 // Service changes registrations inside the caller's transaction.
 type Service struct {

@@ -6,7 +6,16 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"korak/server/api"
+	"korak/server/internal/notification"
+	"korak/server/internal/realtime"
 )
+
+// NewNotifier returns a Notifier that a test can call directly. Its hub has no sockets.
+func (s *Server) NewNotifier() *notification.Notifier {
+	notifier := &notification.Notifier{DB: s.DB, Hub: realtime.NewHub(s.DB, nil), PushSender: s.PushSender}
+	s.T.Cleanup(notifier.WaitForDeliveries)
+	return notifier
+}
 
 // FetchInbox returns the first page of the client's inbox.
 func (c *Client) FetchInbox() api.NotificationList {

@@ -51,7 +51,7 @@ func (c *Client) RegisterForEvent(eventID string, options ...RegistrationOption)
 }
 
 // RegisterAttendee registers a new user for the event.
-func (s *Server) RegisterAttendee(event api.EventDetail, options ...RegistrationOption) *Attendee {
+func (s *Server) RegisterAttendee(event *Event, options ...RegistrationOption) *Attendee {
 	s.T.Helper()
 	return s.NewUser().RegisterForEvent(event.ID, options...)
 }

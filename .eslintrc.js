@@ -14,6 +14,8 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  // The import plugin cannot parse React Native's Flow source.
+  settings: {'import/ignore': ['node_modules']},
   ignorePatterns: ['android/', 'ios/', 'build/', 'dist/', 'server/', 'src/api/schema.ts'],
   rules: {
     'no-void': ['error', {allowAsStatement: true}],

@@ -15,6 +15,9 @@ import (
 	"korak/server/migrations"
 )
 
+// FileName is the name of the database in a data directory.
+const FileName = "korak.db"
+
 const (
 	// Times are stored as Unix milliseconds, which sort correctly across offsets.
 	sharedOptions = "_pragma=busy_timeout(5000)&_pragma=foreign_keys(1)&_pragma=mmap_size(2147483648)" +

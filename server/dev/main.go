@@ -10,18 +10,9 @@ import (
 	"net"
 	"os"
 	"os/signal"
-	"path/filepath"
 	"syscall"
-
-	"korak/server/api"
-	"korak/server/internal/app"
-	"korak/server/internal/auth"
-	"korak/server/internal/database"
-	"korak/server/test/fake"
+	"time"
 )
-
-// Constant, so that sessions survive a restart.
-const signingKey = "development-signing-key-not-a-secret"
 
 var (
 	address       = flag.String("address", "127.0.0.1:8080", "address to listen on")
@@ -30,16 +21,6 @@ var (
 	publicURL     = flag.String("public-url", "http://localhost:5173", "origin of the web client, for links in mail")
 	webDirectory  = flag.String("web-directory", "", "directory of a built web client to serve; empty serves only the API")
 )
-
-// devServer is the application with the stand-ins that the /dev routes inspect.
-type devServer struct {
-	app        *app.App
-	db         *database.DB
-	signer     *auth.Signer
-	clock      *adjustableClock
-	mailer     *printingMailer
-	pushSender *fake.PushSender
-}
 
 func main() {
 	flag.Parse()
@@ -54,30 +35,16 @@ func runServer() error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
-	if err := os.MkdirAll(*dataDirectory, 0o700); err != nil {
-		return err
+	if *shouldSeed {
+		if err := seedIfEmpty(ctx, *dataDirectory, time.Now()); err != nil {
+			return err
+		}
 	}
-	server := &devServer{clock: &adjustableClock{}, mailer: &printingMailer{}, pushSender: &fake.PushSender{}}
-	var err error
-	if server.db, err = database.Open(ctx, filepath.Join(*dataDirectory, "korak.db"), server.clock); err != nil {
+	server, err := openServer(ctx, *dataDirectory, os.Stdout)
+	if err != nil {
 		return err
 	}
 	defer server.db.Close()
-	if server.signer, err = auth.NewSigner(signingKey, server.clock); err != nil {
-		return err
-	}
-
-	config := app.Config{
-		PublicURL:    *publicURL,
-		SigningKey:   signingKey,
-		Operator:     api.Operator{Name: "Korak development server", ContactEmail: "operator@example.org"},
-		WebDirectory: *webDirectory,
-	}
-	dependencies := app.Dependencies{DB: server.db, Mailer: server.mailer, WrapPushSender: server.pushSender.WrapSender}
-	if server.app, err = app.New(config, dependencies); err != nil {
-		return err
-	}
-	server.app.Handler = server.addDevRoutes(server.app.Handler)
 
 	listener, err := net.Listen("tcp", *address)
 	if err != nil {

@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	"fmt"
+	"io"
 	"sync/atomic"
 	"time"
 
@@ -26,9 +27,10 @@ func (c *adjustableClock) setTime(now time.Time) {
 // printingMailer records mail and prints each subject, which for sign-in holds the code.
 type printingMailer struct {
 	fake.Mailer
+	output io.Writer
 }
 
 func (m *printingMailer) Send(ctx context.Context, message mail.Message) error {
-	fmt.Printf("Mail to %s: %s\n", message.To, message.Subject)
+	fmt.Fprintf(m.output, "Mail to %s: %s\n", message.To, message.Subject)
 	return m.Mailer.Send(ctx, message)
 }

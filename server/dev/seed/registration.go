@@ -1,0 +1,59 @@
+package seed
+
+import (
+	"context"
+	"net/http"
+	"time"
+
+	"korak/server/api"
+	"korak/server/internal/localtime"
+	"korak/server/internal/optional"
+)
+
+type attendee struct {
+	name        string
+	role        api.DanceRole
+	partnerName string
+}
+
+// listAttendees returns every dancer, alternating roles, starting at the couple firstIndex.
+func listAttendees(firstIndex int) []attendee {
+	var attendees []attendee
+	for offset := range couples {
+		couple := couples[(firstIndex+offset)%len(couples)]
+		follower := attendee{name: couple.followerName, role: api.DanceRoleFollower}
+		leader := attendee{name: couple.leaderName, role: api.DanceRoleLeader}
+		if namesPartner := offset%3 == 0; namesPartner {
+			follower.partnerName, leader.partnerName = leader.name, follower.name
+		}
+		attendees = append(attendees, follower, leader)
+	}
+	return attendees
+}
+
+// registerAttendees spreads the registrations from publication to the event's start or the first history entry.
+func (s *seeder) registerAttendees(ctx context.Context, event createdEvent) error {
+	publishedAt := s.now.Add(-eventAge)
+	startAt := localtime.ResolveWallClock(s.resolveWallClock(event.sample.start), s.zone)
+	period := min(startAt.Sub(publishedAt), eventAge-history[0].age)
+
+	attendees := listAttendees(len(s.eventsByTitle))[:event.sample.attendeeCount]
+	for index, dancer := range attendees {
+		s.SetTime(publishedAt.Add(period * time.Duration(index) / time.Duration(len(attendees))))
+		if err := s.registerAttendee(ctx, event, dancer); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (s *seeder) registerAttendee(ctx context.Context, event createdEvent, dancer attendee) error {
+	input := api.RegistrationInput{AttendeeName: dancer.name, HasConsent: true}
+	if event.sample.roleRequired {
+		input.DanceRole = &dancer.role
+		input.PartnerName = optional.OmitZero(dancer.partnerName)
+	}
+	registration, err := s.sendRequest(ctx, request{dancer.name, http.MethodPost, event.path + "/registrations", input})
+	event.registrationIDs[dancer.name] = registration.ID
+	return err
+}

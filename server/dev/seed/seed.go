@@ -1,0 +1,55 @@
+// Package seed fills an application with invented sample data. It sends ordinary API
+// requests, so the data obeys every rule of the server. The files named *_data.go hold the data.
+package seed
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"time"
+
+	"korak/server/api"
+	"korak/server/internal/localtime"
+)
+
+// Target is the application to fill.
+type Target struct {
+	Handler http.Handler
+	// SetTime moves the application's clock, which dates the sample data's history.
+	SetTime func(now time.Time)
+	SignIn  func(ctx context.Context, email, displayName string) (api.Session, error)
+}
+
+type seeder struct {
+	Target
+	now time.Time
+	// zone is Ljubljana's. Every sample city has the same offset.
+	zone *time.Location
+
+	tokensByUserName map[string]string
+	profilesByName   map[string]createdProfile
+	eventsByTitle    map[string]createdEvent
+}
+
+// CreateSampleData creates accounts, profiles, events and registrations, dated relative to now.
+func CreateSampleData(ctx context.Context, target Target, now time.Time) error {
+	zone, err := localtime.LoadZone(ljubljana.timeZone)
+	if err != nil {
+		return err
+	}
+	s := &seeder{
+		Target:           target,
+		now:              now,
+		zone:             zone,
+		tokensByUserName: map[string]string{},
+		profilesByName:   map[string]createdProfile{},
+		eventsByTitle:    map[string]createdEvent{},
+	}
+	defer s.SetTime(now)
+	for _, runStep := range []func(context.Context) error{s.createProfiles, s.createEvents, s.replayHistory} {
+		if err := runStep(ctx); err != nil {
+			return fmt.Errorf("create sample data: %w", err)
+		}
+	}
+	return nil
+}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"regexp"
 	"strings"
 	"time"
 
@@ -12,6 +13,11 @@ import (
 
 // Shorter than the app's 15-second timeout, so that sign-in can report the failure.
 const smtpTimeout = 8 * time.Second
+
+const replyAuthenticationRequired = 530
+
+// senderStatusPattern matches the RFC 3463 codes for a bad sender address and for relay policy.
+var senderStatusPattern = regexp.MustCompile(`^5\.(1\.[78]|7\.\d+)$`)
 
 // Encryption is how the SMTP connection is secured.
 type Encryption string
@@ -42,12 +48,20 @@ func (m SMTPMailer) Send(ctx context.Context, message Message) error {
 	if err == nil {
 		return nil
 	}
-	if sendError, isSendError := errors.AsType[*gomail.SendError](err); isSendError &&
-		sendError.Reason == gomail.ErrSMTPRcptTo && !sendError.IsTemp() {
+	if isRecipientRejection(err) {
 		return ErrRecipientRejected
 	}
 	// Callers log the error, and logs hold no e-mail address.
 	return fmt.Errorf("send mail through %s:%d: %s", m.Host, m.Port, strings.ReplaceAll(err.Error(), message.To, "recipient"))
+}
+
+func isRecipientRejection(err error) bool {
+	sendError, isSendError := errors.AsType[*gomail.SendError](err)
+	if !isSendError || sendError.Reason != gomail.ErrSMTPRcptTo || sendError.IsTemp() {
+		return false
+	}
+	// Servers also wait for RCPT TO to refuse the sender, which only the operator can correct.
+	return sendError.ErrorCode() != replyAuthenticationRequired && !senderStatusPattern.MatchString(sendError.EnhancedStatusCode())
 }
 
 func (m SMTPMailer) deliverMessage(ctx context.Context, message Message) error {
@@ -55,7 +69,8 @@ func (m SMTPMailer) deliverMessage(ctx context.Context, message Message) error {
 	if err := errors.Join(envelope.From(m.From), envelope.To(message.To)); err != nil {
 		return err
 	}
-	envelope.Subject(message.Subject)
+	// An invisible word joiner stops mail clients from decoding user text as an RFC 2047 encoded word.
+	envelope.Subject(strings.ReplaceAll(message.Subject, "=?", "=\u2060?"))
 	envelope.SetBodyString(gomail.TypeTextPlain, message.Text)
 	envelope.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
 	if message.OneClickUnsubscribeURL != "" {
@@ -67,7 +82,11 @@ func (m SMTPMailer) deliverMessage(ctx context.Context, message Message) error {
 	if err != nil {
 		return err
 	}
-	return client.DialAndSendWithContext(ctx, envelope)
+	// A failure to end the session after delivery must not cause a second copy.
+	if err := client.DialAndSendWithContext(ctx, envelope); !envelope.IsDelivered() {
+		return err
+	}
+	return nil
 }
 
 func (m SMTPMailer) buildClientOptions() []gomail.Option {

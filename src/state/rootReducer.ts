@@ -9,8 +9,24 @@ import type {Services} from '../services/types';
 import {connectivitySlice} from './connectivitySlice';
 import {sessionSlice} from './sessionSlice';
 
-/** A feature adds a slice with `createSlice(…).injectInto(rootReducer)` and reads its `selectors`. */
-export const rootReducer = combineSlices(baseApi, sessionSlice, connectivitySlice);
+/**
+ * A feature adds a slice with `createSlice(…).injectInto(rootReducer)`, and its state type by
+ * augmenting this interface:
+ *
+ * @example
+ * declare module '../../state/rootReducer' {
+ *   interface InjectedSlices {
+ *     location: LocationState;
+ *   }
+ * }
+ */
+export interface InjectedSlices {}
+
+export const rootReducer = combineSlices(
+  baseApi,
+  sessionSlice,
+  connectivitySlice,
+).withLazyLoadedSlices<InjectedSlices>();
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

@@ -23,6 +23,6 @@ export function SignInLayout({onBack, children}: PropsWithChildren<{onBack: () =
 }
 
 const styles = StyleSheet.create({
-  column: {width: '100%', maxWidth: 420, alignSelf: 'center', gap: spacing.lg},
-  desktopColumn: {paddingTop: spacing.xxl},
+  column: {gap: spacing.lg},
+  desktopColumn: {maxWidth: 480, paddingTop: spacing.xl},
 });

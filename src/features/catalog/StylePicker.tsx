@@ -32,7 +32,9 @@ export function StylePicker({isOpen, onClose, value, onChange, maxCount = Infini
       onClose={onClose}
       title={t('styles.title')}
       subtitle={t('styles.selectedCount', {count: value.length})}
-      action={value.length > 0 ? {label: t('common:clear'), onPress: () => onChange([])} : undefined}
+      action={
+        value.length > 0 ? {label: t('common:clear'), onPress: () => onChange([])} : undefined
+      }
       footer={<Button label={t('common:done')} onPress={onClose} />}
     >
       <StyleOptions value={value} onChange={changeSelection} />

@@ -1,4 +1,70 @@
-// PLACEHOLDER: not built yet.
-export function EventDetailScreen() {
-  return null;
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {hasErrorCode} from '../../api/apiError';
+import {CoverScreen} from '../../components/CoverScreen';
+import {QueryErrorState} from '../../components/QueryErrorState';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {ScreenScrollView} from '../../components/ScreenScrollView';
+import type {ScreenProps} from '../../navigation/routes';
+import {useAppSelector} from '../../state/hooks';
+import {EventDetailLayout} from './components/EventDetailLayout';
+import {EventDetailSkeleton} from './components/EventDetailSkeleton';
+import {selectCachedEventCard} from './selectCachedEventCard';
+import {useEventDetail} from './useEventDetail';
+import {useRecordView} from './useRecordView';
+import {useRefreshControl} from './useRefreshControl';
+
+export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'>) {
+  const {eventId} = route.params;
+  const {t} = useTranslation('events');
+  const query = useEventDetail(eventId);
+  const refreshControl = useRefreshControl(query);
+  const {currentData: detail, error} = query;
+  const event = useAppSelector(state => detail ?? selectCachedEventCard(state, eventId));
+  const title = event?.title;
+  const errorProps = {error, onRetry: query.refetch, isRetrying: query.isFetching};
+
+  useRecordView(eventId);
+
+  useEffect(() => {
+    if (title) {
+      navigation.setOptions({title});
+    }
+  }, [navigation, title]);
+
+  if (event && !hasErrorCode(error, 'not_found', 'forbidden')) {
+    return (
+      <EventDetailLayout
+        key={eventId}
+        event={event}
+        detail={detail}
+        fallback={error ? <QueryErrorState {...errorProps} /> : <EventDetailSkeleton />}
+        refreshControl={refreshControl}
+        onBack={navigation.goBack}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <Screen>
+        <ScreenHeader onBack={navigation.goBack} />
+        <ScreenScrollView>
+          <QueryErrorState
+            {...errorProps}
+            notFoundTitle={t('notFound')}
+            secondaryAction={{
+              label: t('discoverEvents'),
+              onPress: () => navigation.popTo('Tabs', {screen: 'Discover'}),
+            }}
+          />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+  return (
+    <CoverScreen title="" width="wide" onBack={navigation.goBack}>
+      <EventDetailSkeleton hasOverview />
+    </CoverScreen>
+  );
 }

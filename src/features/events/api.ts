@@ -5,7 +5,10 @@ import {getListTags} from '../../api/tags';
 import type {RootState} from '../../state/rootReducer';
 import {selectSavedArea} from '../location/locationSlice';
 
-export type EventQuery = Omit<NonNullable<operations['searchEvents']['parameters']['query']>, 'page'>;
+export type EventQuery = Omit<
+  NonNullable<operations['searchEvents']['parameters']['query']>,
+  'page'
+>;
 
 /** Returns the path of an event, both in the API and as its public link. */
 export function getEventPath(id: string): string {
@@ -40,9 +43,4 @@ export const eventsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {
-  useSearchEventsInfiniteQuery,
-  useGetEventQuery,
-  useListOccurrencesQuery,
-  useRecordViewMutation,
-} = eventsApi;
+export const {useSearchEventsInfiniteQuery, useGetEventQuery, useListOccurrencesQuery} = eventsApi;

@@ -7,11 +7,11 @@ import {isShortPrice} from './isShortPrice';
 
 const LOW_CAPACITY_THRESHOLD = 5;
 
-/** Returns the one fact that matters most on a card: its status, scarcity, recurrence or price. */
-export function useEventBadge(event: EventCard): BadgeProps | undefined {
+/** Returns a badge for a cancellation, the user's registration or low capacity, in that order. */
+export function useStatusBadge(event: EventCard): BadgeProps | undefined {
   const {t} = useTranslation(['events', 'common']);
   const {formatOrdinal} = useFormatters();
-  const {registration, status, remainingCapacity = Infinity, seriesRule, priceText} = event;
+  const {registration, status, remainingCapacity = Infinity} = event;
 
   if (registration?.status === 'cancelled_by_organizer') {
     return {label: t('common:registrationStatus.cancelled_by_organizer'), tone: 'danger'};
@@ -28,13 +28,26 @@ export function useEventBadge(event: EventCard): BadgeProps | undefined {
       : t('common:registrationStatus.waitlisted');
     return {label, tone: 'warning'};
   }
-  if (event.registrationOpen && remainingCapacity <= LOW_CAPACITY_THRESHOLD) {
+  const isUpcoming = Date.parse(event.startAt) > Date.now();
+  if (isUpcoming && event.registrationOpen && remainingCapacity <= LOW_CAPACITY_THRESHOLD) {
     const label =
       remainingCapacity > 0 ? t('placesLeft', {count: remainingCapacity}) : t('badge.full');
     return {label, tone: 'warning'};
   }
+  return undefined;
+}
+
+/** Returns the one badge of a card: its status, or else its recurrence, or else its price. */
+export function useEventBadge(event: EventCard): BadgeProps | undefined {
+  const {t} = useTranslation();
+  const statusBadge = useStatusBadge(event);
+  const {seriesRule, priceText} = event;
+
+  if (statusBadge) {
+    return statusBadge;
+  }
   if (seriesRule) {
-    return {label: t(`common:recurrenceRule.${seriesRule}`), icon: mdiRepeat};
+    return {label: t(`recurrenceRule.${seriesRule}`), icon: mdiRepeat};
   }
   return isShortPrice(priceText) ? {label: priceText} : undefined;
 }

@@ -4,9 +4,9 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {mdiStar, mdiStarOutline} from '../../theme/icons.generated';
 import {useToggleFollow, type FollowTarget} from './useToggleFollow';
 
-export type FollowStarAppearance = Pick<IconButtonProps, 'variant' | 'style'>;
+type Props = FollowTarget & Pick<IconButtonProps, 'variant' | 'style'>;
 
-export function FollowStar({variant = 'plain', style, ...target}: FollowTarget & FollowStarAppearance) {
+export function FollowStar({variant = 'plain', style, ...target}: Props) {
   const {t} = useTranslation('follows');
   const isOnline = useIsOnline();
   const toggleFollow = useToggleFollow(target);

@@ -17,16 +17,16 @@ const locationSlice = createSlice({
       state.isPermissionDenied = payload.isDenied;
     },
   },
-  selectors: {
-    selectSavedArea: state => state.area,
-    selectIsAreaRestored: state => state.isRestored,
-    selectIsPermissionDenied: state => state.isPermissionDenied,
-  },
 }).injectInto(rootReducer);
 
 const {areaChanged} = locationSlice.actions;
 export const {permissionChecked} = locationSlice.actions;
-export const {selectSavedArea, selectIsAreaRestored, selectIsPermissionDenied} = locationSlice.selectors;
+
+// RootState does not list injected slices, so these take any root object.
+export const selectSavedArea = (state: object) => locationSlice.selectSlice(state).area;
+export const selectIsAreaRestored = (state: object) => locationSlice.selectSlice(state).isRestored;
+export const selectIsPermissionDenied = (state: object) =>
+  locationSlice.selectSlice(state).isPermissionDenied;
 
 export function saveArea(area: SearchArea): AppThunk {
   return async (dispatch, _getState, {cache}) => {

@@ -17,7 +17,9 @@ export function useDevicePosition() {
   const [isLocating, setIsLocating] = useState(false);
 
   useEffect(() => {
-    void location.getPermission().then(permission => dispatch(permissionChecked({isDenied: permission === 'denied'})));
+    void location
+      .getPermission()
+      .then(permission => dispatch(permissionChecked({isDenied: permission === 'denied'})));
   }, [dispatch, location]);
 
   async function requestPosition(): Promise<PositionResult> {

@@ -54,7 +54,7 @@ export const EventCard = memo(function EventCardView({event, showsDate, badge, i
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const {distanceKm = 0} = event;
   const distance = distanceKm >= MIN_SHOWN_DISTANCE_KM && formatters.formatDistance(distanceKm);
-  const openEvent = () => navigation.navigate('EventDetail', {id: event.id});
+  const openEvent = () => navigation.navigate('EventDetail', {eventId: event.id});
 
   return (
     <View style={styles.container}>

@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import type {ProfileCard} from '../../../api/schema';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {spacing} from '../../../theme/tokens';
+import {useIsDesktop} from '../../../theme/useIsDesktop';
+import {ProfileLink} from '../../catalog/ProfileLink';
+import {CardRow} from '../../events/components/CardRow';
+
+const PHONE_PROFILE_COUNT = 10;
+const DESKTOP_PROFILE_COUNT = 4;
+
+interface Props {
+  profiles: ProfileCard[];
+  onSeeAll: () => void;
+}
+
+export function NewProfiles({profiles, onSeeAll}: Props) {
+  const {t} = useTranslation(['discover', 'common']);
+  const isDesktop = useIsDesktop();
+
+  return (
+    <View>
+      <SectionHeader
+        title={t('newProfiles')}
+        action={{label: t('common:seeAll'), onPress: onSeeAll}}
+        style={styles.header}
+      />
+      {isDesktop ? (
+        <CardRow columnCount={DESKTOP_PROFILE_COUNT}>
+          {profiles.slice(0, DESKTOP_PROFILE_COUNT).map(profile => (
+            <ProfileLink key={profile.id} profile={profile} variant="card" />
+          ))}
+        </CardRow>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.stripContent}
+        >
+          {profiles.slice(0, PHONE_PROFILE_COUNT).map(profile => (
+            <ProfileLink key={profile.id} profile={profile} variant="card" style={styles.card} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingBottom: 10},
+  strip: {marginHorizontal: -spacing.screen, marginBottom: spacing.md},
+  stripContent: {gap: 10, paddingHorizontal: spacing.screen},
+  card: {maxWidth: 280},
+});

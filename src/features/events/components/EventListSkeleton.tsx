@@ -1,0 +1,44 @@
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
+import {radius, sizes, spacing} from '../../../theme/tokens';
+import {CardRow, useCardColumnCount} from './CardRow';
+
+const ROW_COUNT = 4;
+
+function CardSkeleton() {
+  return (
+    <Card style={styles.card}>
+      <Skeleton width={sizes.thumbnail} height={sizes.thumbnail} borderRadius={radius.thumbnail} />
+      <View style={styles.lines}>
+        <Skeleton width="45%" height={10} />
+        <Skeleton width="85%" height={16} />
+        <Skeleton width="65%" height={12} />
+        <Skeleton width="35%" height={12} />
+      </View>
+    </Card>
+  );
+}
+
+export function EventListSkeleton({hasDaySeparator}: {hasDaySeparator: boolean}) {
+  const columnCount = useCardColumnCount();
+
+  return (
+    <SkeletonGroup>
+      {hasDaySeparator && <Skeleton width={110} height={10} style={styles.separator} />}
+      {Array.from({length: ROW_COUNT}, (_row, rowIndex) => (
+        <CardRow key={rowIndex} columnCount={columnCount}>
+          {Array.from({length: columnCount}, (_column, columnIndex) => (
+            <CardSkeleton key={columnIndex} />
+          ))}
+        </CardRow>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: {alignSelf: 'center', marginTop: 7, marginBottom: 15},
+  card: {flexDirection: 'row', gap: 14, padding: spacing.md},
+  lines: {flex: 1, justifyContent: 'space-around'},
+});

@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {getErrorMessage} from '../../../api/errorMessages';
+import {Banner} from '../../../components/Banner';
+import {Spinner} from '../../../components/Spinner';
+import {mdiAlertCircleOutline} from '../../../theme/icons.generated';
+import {spacing} from '../../../theme/tokens';
+import type {RefreshableQuery} from '../useRefreshControl';
+
+/** The part of an infinite query's result that a paged list uses. */
+export interface PagedQuery extends RefreshableQuery {
+  error?: unknown;
+  isFetching: boolean;
+  isFetchNextPageError?: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
+/** Ends a list that already shows items with a spinner, or with the failure and Retry. */
+export function PageFooter({query}: {query: PagedQuery}) {
+  const {t} = useTranslation();
+
+  if (query.isFetching) {
+    return query.hasNextPage ? <Spinner style={styles.spinner} /> : null;
+  }
+  if (!query.error) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon={mdiAlertCircleOutline}
+      message={getErrorMessage(query.error)}
+      action={{
+        label: t('retry'),
+        onPress: query.isFetchNextPageError ? query.fetchNextPage : query.refetch,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: {padding: spacing.lg},
+});

@@ -1,0 +1,61 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
+import type {EventDetail, Registration} from '../../api/schema';
+import {applyServerErrors} from '../../forms/applyServerErrors';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useGuardedAction} from '../../hooks/useGuardedAction';
+import {useCreateRegistrationsMutation} from './api';
+import {getActionSummary} from './getActionSummary';
+import {createRegistrationFormSchema, type RegistrationFormValues} from './registrationFormSchema';
+import {getAllowedRoles} from './registrationState';
+
+export function useRegistrationForm(event: EventDetail) {
+  const {t} = useTranslation('registrations');
+  const user = useCurrentUser();
+  const runGuardedAction = useGuardedAction();
+  const [createRegistrations] = useCreateRegistrationsMutation();
+  // Every attempt sends the same id, so that a retry after a timeout creates nothing twice.
+  const [clientId] = useState(() => createUuid());
+  const [createdRegistrations, setCreatedRegistrations] = useState<Registration[]>([]);
+  const [submitError, setSubmitError] = useState<unknown>();
+
+  const form = useForm<RegistrationFormValues>({
+    resolver: yupResolver(createRegistrationFormSchema(getAllowedRoles(event))),
+    defaultValues: {
+      scope: 'this',
+      attendeeName: user?.displayName ?? '',
+      danceRole: null,
+      partnerName: '',
+      hasConsent: false,
+    },
+  });
+
+  async function sendValues({scope, partnerName, danceRole, ...fields}: RegistrationFormValues) {
+    const body = {
+      ...fields,
+      id: clientId,
+      partnerName: partnerName || undefined,
+      danceRole: event.roleRequired ? danceRole : undefined,
+    };
+    setCreatedRegistrations(await createRegistrations({eventId: event.id, scope, body}).unwrap());
+  }
+
+  function showSubmitError(error: unknown) {
+    if (applyServerErrors(form, error).length === 0) {
+      setSubmitError(error);
+    }
+  }
+
+  const submitForm = form.handleSubmit(values => {
+    setSubmitError(undefined);
+    return runGuardedAction(() => sendValues(values), {
+      summary: getActionSummary(event, t('pendingRegistration')),
+      onError: showSubmitError,
+    });
+  });
+
+  return {form, submitForm, submitError, createdRegistrations};
+}

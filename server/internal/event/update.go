@@ -52,7 +52,16 @@ func (s *Service) applyUpdate(ctx context.Context, tx *database.Tx, opened recor
 	if changesRecurrence(opened, update, changes.afterTimes.start) || (isSeriesScope && movesDraftSeries(opened, update, changes)) {
 		return s.replaceSeries(ctx, tx, opened, changes, update)
 	}
+	return s.editOccurrences(ctx, tx, opened, occurrences, changes)
+}
 
+func (s *Service) editOccurrences(ctx context.Context, tx *database.Tx, opened record, occurrences []record, changes edit) error {
+	// A past occurrence is out of scope, but its version must rise, or a retry would move the others twice.
+	if !slices.Contains(listIDs(occurrences), opened.ID) {
+		if err := tx.Exec(ctx, `UPDATE events SET version = version + 1 WHERE id = ?`, opened.ID); err != nil {
+			return err
+		}
+	}
 	revisions := make([]revision, len(occurrences))
 	for index, stored := range occurrences {
 		edited, err := changes.applyToRecord(ctx, tx, stored)

@@ -1,1 +1,25 @@
-export default {};
+export default {
+  city: 'City',
+  cityPlaceholder: 'Choose a city',
+  cityRequired: 'Choose a city from the list.',
+  address: 'Street address (optional)',
+  addressPlaceholder: 'Street and number',
+  checkInMaps: 'Check in Maps',
+  pin: {
+    label: 'Map pin',
+    optionalLabel: 'Map pin (optional)',
+    purpose: 'Take dancers straight to the door.',
+    add: 'Add a pin',
+    absentHint: 'Without one, Maps searches for the address.',
+    isSet: 'Pin set',
+    useCurrentPosition: 'Use my current position',
+    text: 'Coordinates or a map link',
+    textHint: 'In your maps app, press and hold the spot, then copy its coordinates.',
+    set: 'Set pin',
+    remove: 'Remove pin',
+    farFromCity:
+      'This pin is {{distance}} from the centre of {{city}}. Check the pin and the city.',
+    unchanged: "The pin hasn't moved. If this is a different place, change or remove the pin.",
+    removedWithCity: 'The pin was in another city, so it was removed.',
+  },
+};

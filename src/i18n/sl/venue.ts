@@ -1,1 +1,24 @@
-export default {};
+export default {
+  city: 'Kraj',
+  cityPlaceholder: 'Izberi kraj',
+  cityRequired: 'Izberi kraj s seznama.',
+  address: 'Naslov (neobvezno)',
+  addressPlaceholder: 'Ulica in hišna številka',
+  checkInMaps: 'Preveri na zemljevidu',
+  pin: {
+    label: 'Oznaka na zemljevidu',
+    optionalLabel: 'Oznaka na zemljevidu (neobvezno)',
+    purpose: 'Pripelji plesalce naravnost do vrat.',
+    add: 'Dodaj oznako',
+    absentHint: 'Brez nje zemljevid poišče naslov.',
+    isSet: 'Označeno na zemljevidu',
+    useCurrentPosition: 'Uporabi mojo lokacijo',
+    text: 'Koordinate ali povezava do zemljevida',
+    textHint: 'V aplikaciji z zemljevidom pridrži točko in kopiraj njene koordinate.',
+    set: 'Nastavi oznako',
+    remove: 'Odstrani oznako',
+    farFromCity: 'Oznaka je {{distance}} od središča kraja {{city}}. Preveri oznako in kraj.',
+    unchanged: 'Oznaka je še na istem mestu. Če gre za drugo lokacijo, jo spremeni ali odstrani.',
+    removedWithCity: 'Oznaka je bila v drugem kraju, zato je odstranjena.',
+  },
+};

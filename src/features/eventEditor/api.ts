@@ -1,0 +1,68 @@
+import {baseApi} from '../../api/baseApi';
+import type {Audience, EventDetail, EventInput, EventUpdate, SeriesScope} from '../../api/schema';
+import type {TagType} from '../../api/tags';
+import {getEventPath} from '../events/api';
+
+type ScopedEvent = {id: string; scope: SeriesScope};
+
+// Whole tag types are invalidated because one write can change every occurrence of a series.
+const invalidatesTags: TagType[] = [
+  'Attendees',
+  'Event',
+  'ManagedEvents',
+  'MyEvents',
+  'Profile',
+  'Statistics',
+];
+
+const eventEditorApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    createEvent: build.mutation<EventDetail, EventInput>({
+      query: body => ({url: '/events', method: 'POST', body}),
+      invalidatesTags,
+    }),
+    updateEvent: build.mutation<EventDetail, ScopedEvent & {body: EventUpdate}>({
+      query: ({id, scope, body}) => ({url: getEventPath(id), method: 'PUT', params: {scope}, body}),
+      invalidatesTags,
+    }),
+    publishEvent: build.mutation<EventDetail, string>({
+      query: id => ({url: `${getEventPath(id)}/publish`, method: 'POST'}),
+      invalidatesTags,
+    }),
+    cancelEvent: build.mutation<EventDetail, ScopedEvent>({
+      query: ({id, scope}) => ({
+        url: `${getEventPath(id)}/cancel`,
+        method: 'POST',
+        params: {scope},
+      }),
+      invalidatesTags,
+    }),
+    copyEvent: build.mutation<EventDetail, {id: string; copyId: string}>({
+      query: ({id, copyId}) => ({
+        url: `${getEventPath(id)}/copy`,
+        method: 'POST',
+        body: {id: copyId},
+      }),
+      invalidatesTags: ['ManagedEvents'],
+    }),
+    deleteEvent: build.mutation<null, ScopedEvent>({
+      query: ({id, scope}) => ({url: getEventPath(id), method: 'DELETE', params: {scope}}),
+      invalidatesTags,
+    }),
+    getAudience: build.query<Audience, ScopedEvent>({
+      query: ({id, scope}) => ({url: `${getEventPath(id)}/audience`, params: {scope}}),
+      providesTags: (_audience, _error, {id}) => [{type: 'Audience', id}],
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
+
+export const {
+  useCreateEventMutation,
+  useUpdateEventMutation,
+  usePublishEventMutation,
+  useCancelEventMutation,
+  useCopyEventMutation,
+  useDeleteEventMutation,
+  useGetAudienceQuery,
+} = eventEditorApi;

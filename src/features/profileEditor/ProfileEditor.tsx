@@ -1,0 +1,106 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
+import {FormProvider, useForm, type FieldErrors} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {ScrollViewInstance} from 'react-native';
+import type {ProfileKind} from '../../api/schema';
+import {ActionBar} from '../../components/ActionBar';
+import {Button} from '../../components/Button';
+import {FormScreen} from '../../components/FormScreen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {useToast} from '../../components/useToast';
+import {applyServerErrors} from '../../forms/applyServerErrors';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useErrorToast} from '../../hooks/useErrorToast';
+import {useGuardedAction} from '../../hooks/useGuardedAction';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {mdiCheck} from '../../theme/icons.generated';
+import {usePhotoUpload} from '../photos/usePhotoUpload';
+import {DeleteProfileButton} from './components/DeleteProfileButton';
+import {ProfileFields} from './components/ProfileFields';
+import {profileSchema, toProfileInput, type ProfileValues} from './profileForm';
+import {useSaveProfile} from './useSaveProfile';
+
+interface Props {
+  title: string;
+  kind: ProfileKind;
+  /** Absent for a new profile. */
+  profileId?: string;
+  defaultValues: ProfileValues;
+}
+
+export function ProfileEditor({title, kind, profileId, defaultValues}: Props) {
+  const {t} = useTranslation(['profileEditor', 'common']);
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const runGuardedAction = useGuardedAction();
+  const saveProfile = useSaveProfile(kind, profileId);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const form = useForm<ProfileValues>({resolver: yupResolver(profileSchema), defaultValues});
+  const {isDirty, isSubmitting} = form.formState;
+  const photoUpload = usePhotoUpload(path => form.setValue('photoUrl', path, {shouldDirty: true}));
+  const {allowLeaving} = useDiscardGuard(isDirty || photoUpload.progress !== undefined);
+
+  function closeEditor(message: string) {
+    showToast({message, icon: mdiCheck});
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function showSaveError(error: unknown) {
+    if (applyServerErrors(form, error).length === 0) {
+      showErrorToast(error);
+    }
+  }
+
+  async function submitValues(values: ProfileValues) {
+    const isSaved =
+      photoUpload.ensureUploaded() &&
+      (await runGuardedAction(() => saveProfile(toProfileInput(kind, values)), {
+        onError: showSaveError,
+      }));
+    if (isSaved) {
+      closeEditor(t(profileId ? 'saved' : 'created'));
+    }
+  }
+
+  // A phone scrolls to a focused text input, but not to a focused picker.
+  function revealPickerErrors(errors: FieldErrors<ProfileValues>) {
+    if (errors.styles || errors.city) {
+      scrollViewRef.current?.scrollTo({y: 0, animated: false});
+    }
+  }
+
+  const footer = (
+    <ActionBar>
+      <Button
+        label={profileId ? t('common:save') : t('create')}
+        isLoading={isSubmitting}
+        isDimmed={!isOnline}
+        onPress={form.handleSubmit(submitValues, revealPickerErrors)}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        header={<ScreenHeader title={title} onBack={navigation.goBack} />}
+        footer={footer}
+        scrollViewRef={scrollViewRef}
+      >
+        <ProfileFields kind={kind} photoUpload={photoUpload} />
+        {profileId ? (
+          <DeleteProfileButton
+            kind={kind}
+            id={profileId}
+            onDeleted={() => closeEditor(t('deletion.done'))}
+          />
+        ) : null}
+      </FormScreen>
+    </FormProvider>
+  );
+}

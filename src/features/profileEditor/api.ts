@@ -1,0 +1,27 @@
+import {baseApi} from '../../api/baseApi';
+import type {Profile, ProfileInput, ProfileKind} from '../../api/schema';
+import type {TagType} from '../../api/tags';
+import {getProfileUrl, profileCollectionUrls, type ProfileKey} from '../profiles/api';
+
+const profileTags: TagType[] = ['Profile', 'ManagedProfiles', 'CurrentUser', 'Follows'];
+const hostedEventTags: TagType[] = ['Event', 'ManagedEvents', 'MyEvents', 'Statistics'];
+
+const profileEditorApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    createProfile: build.mutation<Profile, {kind: ProfileKind; body: ProfileInput}>({
+      query: ({kind, body}) => ({url: profileCollectionUrls[kind], method: 'POST', body}),
+      invalidatesTags: profileTags,
+    }),
+    updateProfile: build.mutation<Profile, ProfileKey & {body: ProfileInput}>({
+      query: ({body, ...key}) => ({url: getProfileUrl(key), method: 'PUT', body}),
+      invalidatesTags: [...profileTags, 'Event'],
+    }),
+    deleteProfile: build.mutation<null, ProfileKey>({
+      query: key => ({url: getProfileUrl(key), method: 'DELETE'}),
+      invalidatesTags: [...profileTags, ...hostedEventTags],
+    }),
+  }),
+});
+
+export const {useCreateProfileMutation, useUpdateProfileMutation, useDeleteProfileMutation} =
+  profileEditorApi;

@@ -1,0 +1,16 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SignedInOnly} from '../../../components/SignedInOnly';
+import {SignInPrompt} from '../../../components/SignInPrompt';
+import {EditorPlaceholder} from './EditorPlaceholder';
+
+/** Asks a guest to sign in instead of showing an editor. */
+export function EditorGate({children}: PropsWithChildren) {
+  const {t} = useTranslation('profileEditor');
+  const fallback = (
+    <EditorPlaceholder>
+      <SignInPrompt title={t('signedOut.title')} description={t('signedOut.description')} />
+    </EditorPlaceholder>
+  );
+  return <SignedInOnly fallback={fallback}>{children}</SignedInOnly>;
+}

@@ -1,0 +1,69 @@
+import {useFormState, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {ProfileKind, TeacherRole} from '../../../api/schema';
+import {Avatar} from '../../../components/Avatar';
+import {FormTextField} from '../../../components/FormTextField';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {useStyleCatalog} from '../../catalog/useStyleCatalog';
+import {PhotoField} from '../../photos/PhotoField';
+import type {PhotoUpload} from '../../photos/usePhotoUpload';
+import {LocationFields} from '../../venue/LocationFields';
+import type {ProfileValues} from '../profileForm';
+import {ChoiceField} from './ChoiceField';
+import {StylesField} from './StylesField';
+import {WebsiteField} from './WebsiteField';
+
+const TEACHER_ROLES: TeacherRole[] = ['teacher', 'artist', 'DJ', 'musician'];
+
+interface Props {
+  kind: ProfileKind;
+  photoUpload: PhotoUpload;
+}
+
+export function ProfileFields({kind, photoUpload}: Props) {
+  const {t} = useTranslation(['profileEditor', 'common']);
+  return (
+    <>
+      <FormTextField
+        name="name"
+        label={t(`name.${kind}`)}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {kind === 'teacher' && (
+        <ChoiceField
+          name="role"
+          label={t('role')}
+          options={TEACHER_ROLES}
+          getOptionLabel={role => t(`common:teacherRole.${role}`)}
+        />
+      )}
+      <StylesField />
+      <ProfilePhotoField photoUpload={photoUpload} />
+      <SectionHeader title={t('sections.location')} />
+      <LocationFields />
+      <SectionHeader title={t('sections.about')} />
+      <FormTextField name="bio" label={t('bio.label')} placeholder={t(`bio.${kind}`)} multiline />
+      <WebsiteField />
+    </>
+  );
+}
+
+function ProfilePhotoField({photoUpload}: Pick<Props, 'photoUpload'>) {
+  const {t} = useTranslation('profileEditor');
+  const {getFamily} = useStyleCatalog();
+  const {name = '', styles = [], photoUrl = ''} = useWatch<ProfileValues>();
+  const {errors} = useFormState<ProfileValues>({name: 'photoUrl'});
+  return (
+    <PhotoField
+      label={t('photo.label')}
+      placeholder={t('photo.placeholder')}
+      value={photoUrl}
+      error={errors.photoUrl?.message}
+      upload={photoUpload}
+      renderPreview={url => (
+        <Avatar name={name} family={getFamily(styles)} photoUrl={url} size={72} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {SelectField} from '../../../components/SelectField';
+import {StylePicker} from '../../catalog/StylePicker';
+import {useStyleCatalog} from '../../catalog/useStyleCatalog';
+import {MAX_STYLE_COUNT} from '../sharedSchemas';
+
+/** Edits `styles` of the enclosing FormProvider. */
+export function StylesField() {
+  const {t} = useTranslation('profileEditor');
+  const {formatStyleNames} = useStyleCatalog();
+  const {field, fieldState} = useController<{styles: string[]}, 'styles'>({name: 'styles'});
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <>
+      <SelectField
+        ref={field.ref}
+        label={t('styles.label')}
+        placeholder={t('styles.placeholder')}
+        value={formatStyleNames(field.value)}
+        error={fieldState.error?.message}
+        hasChevron
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <StylePicker
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        value={field.value}
+        onChange={field.onChange}
+        maxCount={MAX_STYLE_COUNT}
+      />
+    </>
+  );
+}

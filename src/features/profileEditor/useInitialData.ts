@@ -1,0 +1,18 @@
+import {useState} from 'react';
+
+interface Query<Data> {
+  currentData?: Data;
+  isFetching: boolean;
+}
+
+/**
+ * Returns the first settled result of `query` and ignores later ones, so that no refetch, such as
+ * the one that follows an expired session, replaces a form while it is being edited.
+ */
+export function useInitialData<Data>({currentData, isFetching}: Query<Data>): Data | undefined {
+  const [initialData, setInitialData] = useState<Data>();
+  if (!initialData && currentData && !isFetching) {
+    setInitialData(currentData);
+  }
+  return initialData;
+}

@@ -1,3 +1,4 @@
+import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {useImperativeHandle, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Platform, StyleSheet, View, type ViewInstance} from 'react-native';
@@ -23,7 +24,7 @@ export function DateField({label, hint, error, isClearable, ref, ...pickerProps}
   function openPicker() {
     Keyboard.dismiss();
     if (Platform.OS === 'android') {
-      void openAndroidDatePicker(pickerProps);
+      void openAndroidDatePicker(DateTimePickerAndroid.open, pickerProps);
     } else {
       setIsSheetOpen(true);
     }

@@ -1,4 +1,4 @@
-import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import type {AndroidNativeProps} from '@react-native-community/datetimepicker';
 import {
   PICKER_TIME_ZONE,
   toFieldValue,
@@ -9,30 +9,32 @@ import {
 
 const MONDAY = 1;
 
-function openDialog(mode: 'date' | 'time', value: Date, minimumDate?: Date) {
-  return new Promise<Date | null>(resolve => {
-    DateTimePickerAndroid.open({
-      mode,
-      value,
-      minimumDate,
-      is24Hour: true,
-      firstDayOfWeek: MONDAY,
-      timeZoneName: PICKER_TIME_ZONE,
-      onValueChange: (_event, date) => resolve(date),
-      onDismiss: () => resolve(null),
-    });
-  });
-}
-
 /** Android has no combined dialog, so `datetime` asks for the date and then for the time. */
-export async function openAndroidDatePicker(props: PickerProps): Promise<void> {
-  const {mode, onChange} = props;
-  const firstMode = mode === 'time' ? 'time' : 'date';
-  let date = await openDialog(firstMode, toPickerDate(props), toPickerMinimum(props));
-  if (date && mode === 'datetime') {
-    date = await openDialog('time', date);
+export async function openAndroidDatePicker(
+  openDialog: (options: AndroidNativeProps) => void,
+  props: PickerProps,
+): Promise<void> {
+  function requestDate(mode: 'date' | 'time', value: Date, minimumDate?: Date) {
+    return new Promise<Date | null>(resolve => {
+      openDialog({
+        mode,
+        value,
+        minimumDate,
+        is24Hour: true,
+        firstDayOfWeek: MONDAY,
+        timeZoneName: PICKER_TIME_ZONE,
+        onValueChange: (_event, date) => resolve(date),
+        onDismiss: () => resolve(null),
+      });
+    });
   }
-  if (date) {
-    onChange(toFieldValue(date, mode));
+
+  const firstMode = props.mode === 'time' ? 'time' : 'date';
+  let selectedDate = await requestDate(firstMode, toPickerDate(props), toPickerMinimum(props));
+  if (selectedDate && props.mode === 'datetime') {
+    selectedDate = await requestDate('time', selectedDate);
+  }
+  if (selectedDate) {
+    props.onChange(toFieldValue(selectedDate, props.mode));
   }
 }

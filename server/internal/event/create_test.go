@@ -78,7 +78,7 @@ func TestCopyIsASingleDraftWithoutHistory(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	source := server.PublishEvent(apitest.WithWeeklyOccurrences(2)).Update(apitest.WithVenue("Kino Šiška"))
-	server.NewUser().RegisterForEvent(source.ID)
+	server.RegisterAttendee(source)
 	source.Organizer.FollowEvent(source.ID)
 
 	draft := copyEvent(source)

@@ -1,10 +1,13 @@
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
 import type {FillTone} from '../theme/themes';
 import {radius, spacing} from '../theme/tokens';
 import {useAppTheme} from '../theme/useAppTheme';
 import {Button, type Action} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
+
+/** With less room than this beside the action, the action moves under the text. */
+const MIN_TEXT_WIDTH = 120;
 
 interface Props {
   title?: string;
@@ -17,6 +20,7 @@ interface Props {
 
 export function Banner({title, message, tone = 'accent', icon, action, style}: Props) {
   const {fills} = useAppTheme();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <View
@@ -25,7 +29,7 @@ export function Banner({title, message, tone = 'accent', icon, action, style}: P
     >
       {icon ? <Icon path={icon} size={20} tone={tone} /> : null}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, {flexBasis}]}>
           {title ? (
             <Text variant="label" tone={tone}>
               {title}
@@ -58,5 +62,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 10},
+  text: {flexGrow: 1, flexShrink: 1, paddingVertical: 10},
 });

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {OverlayLayer} from './OverlayLayer';
 import {SheetPanel, type SheetContentProps} from './SheetPanel';
@@ -15,16 +16,25 @@ export interface ModalSheetProps extends SheetContentProps {
  *   of a text field in a component inside the sheet.
  */
 export function ModalSheet({isOpen, onClose, ...contentProps}: ModalSheetProps) {
+  const isFocused = useIsFocused();
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) {
     setIsMounted(true);
+  } else if (!isOpen && isMounted && !isFocused) {
+    // The sheet is hidden under another route, so there is no exit animation to wait for.
+    setIsMounted(false);
   }
 
   if (!isMounted) {
     return null;
   }
   return (
-    <OverlayLayer label={contentProps.title} isOpen={isOpen} onRequestClose={onClose}>
+    <OverlayLayer
+      label={contentProps.title}
+      isFocused={isFocused}
+      isOpen={isOpen}
+      onRequestClose={onClose}
+    >
       <SheetPanel
         {...contentProps}
         isOpen={isOpen}

@@ -57,7 +57,8 @@ const useStyles = createThemedStyles(({colors, fills}) =>
     card: {
       flexGrow: 1,
       minHeight: sizes.touchTarget,
-      padding: spacing.md,
+      paddingHorizontal: 10,
+      paddingVertical: spacing.md,
       borderRadius: radius.input,
       borderWidth: 1,
       borderColor: colors.border,

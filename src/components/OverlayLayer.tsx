@@ -93,9 +93,17 @@ export function OverlayLayer({
     </Container>
   );
 
-  return isInPortal ? <Portal>{layer}</Portal> : layer;
+  if (!isInPortal) {
+    return layer;
+  }
+  return (
+    <Portal>
+      <View style={isFocused ? styles.layer : styles.hidden}>{layer}</View>
+    </Portal>
+  );
 }
 
 const styles = StyleSheet.create({
   layer: {flex: 1},
+  hidden: {display: 'none'},
 });

@@ -45,7 +45,11 @@ export function StepIndicator({
                 {index < currentIndex ? (
                   <Icon path={mdiCheck} size={18} tone="onPrimary" />
                 ) : (
-                  <Text variant="cardTitle" tone={isReached ? 'onPrimary' : 'secondary'}>
+                  <Text
+                    variant="cardTitle"
+                    maxFontSizeMultiplier={1.4}
+                    tone={isReached ? 'onPrimary' : 'secondary'}
+                  >
                     {index + 1}
                   </Text>
                 )}

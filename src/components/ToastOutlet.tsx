@@ -1,5 +1,5 @@
 import {useContext} from 'react';
-import {Animated, StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {useAnimatedProgress} from '../theme/motion';
@@ -9,9 +9,6 @@ import {Icon} from './Icon';
 import {KeyboardAvoidingArea} from './KeyboardAvoidingArea';
 import {OverlayContext} from './overlayContext';
 import {Text} from './Text';
-
-/** The height of an action bar, which is taller than the tab bar, plus a gap. */
-const BOTTOM_OFFSET = sizes.button + 3 * spacing.md;
 
 interface Props {
   /** Omitted for the outlet under all layers. */
@@ -25,7 +22,9 @@ interface Props {
 export function ToastOutlet({layerId}: Props) {
   const styles = useStyles();
   const {toast, hideToast, topLayerId} = useContext(OverlayContext);
-  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  // An action bar is taller than the tab bar, so clearing it clears both.
+  const actionBarHeight = sizes.button * useWindowDimensions().fontScale + 2 * spacing.md;
+  const marginBottom = useSafeAreaInsets().bottom + actionBarHeight + spacing.md;
   const {progress} = useAnimatedProgress(toast ? 1 : 0);
   const translateY = progress.interpolate({inputRange: [0, 1], outputRange: [spacing.lg, 0]});
 

@@ -1,4 +1,5 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {createNavigationContainerRef, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, render, screen, userEvent} from '@testing-library/react-native';
 import {createRef, useState} from 'react';
 import {DeviceEventEmitter, Platform} from 'react-native';
@@ -7,6 +8,9 @@ import {ActionSheet} from './ActionSheet';
 import {Button} from './Button';
 import {OverlayProvider} from './OverlayProvider';
 import {Sheet} from './Sheet';
+
+const Stack = createNativeStackNavigator();
+const navigationRef = createNavigationContainerRef();
 
 function Menu({onShare}) {
   const [isOpen, setIsOpen] = useState(false);
@@ -29,11 +33,18 @@ function renderSheet(sheetProps) {
   const onShare = jest.fn();
   render(
     <ThemeProvider>
-      <NavigationContainer>
+      <NavigationContainer ref={navigationRef}>
         <OverlayProvider>
-          <Sheet title="Register" onClose={onClose} {...sheetProps}>
-            <Menu onShare={onShare} />
-          </Sheet>
+          <Stack.Navigator screenOptions={{headerShown: false}}>
+            <Stack.Screen name="Register">
+              {() => (
+                <Sheet title="Register" onClose={onClose} {...sheetProps}>
+                  <Menu onShare={onShare} />
+                </Sheet>
+              )}
+            </Stack.Screen>
+            <Stack.Screen name="SignIn">{() => null}</Stack.Screen>
+          </Stack.Navigator>
         </OverlayProvider>
       </NavigationContainer>
     </ThemeProvider>,
@@ -95,6 +106,15 @@ describe('ActionSheet', () => {
 
     expect(onShare).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Options')).not.toBeOnTheScreen();
+  });
+
+  it('does not cover a route that opens over its screen', async () => {
+    renderSheet();
+    await pressButton('More');
+
+    act(() => navigationRef.navigate('SignIn'));
+
+    expect(screen.getByText('Options', {includeHiddenElements: true})).not.toBeVisible();
   });
 
   it('hides the content below it from screen readers', async () => {

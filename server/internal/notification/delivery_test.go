@@ -99,3 +99,17 @@ func TestRolledBackTransactionDeliversNothing(t *testing.T) {
 	assert.Empty(t, follower.ListPushes())
 	assert.Empty(t, follower.ListNotifications())
 }
+
+func TestNewAndReadNotificationsUpdateOpenInbox(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	event := server.PublishEvent()
+	attendee := server.RegisterAttendee(event)
+	socket := server.ServeSockets().ConnectClient(attendee.Client)
+
+	event.Cancel()
+	assert.Equal(t, api.SocketServerMessageTypeInboxUpdated, socket.ReceiveMessage().Type)
+
+	attendee.Post("/notifications/read-all", nil).RequireSuccess()
+	assert.Equal(t, api.SocketServerMessageTypeInboxUpdated, socket.ReceiveMessage().Type)
+}

@@ -98,6 +98,8 @@ func BenchmarkCreateRegistration(b *testing.B) {
 	event := server.PublishEvent(apitest.WithCapacity(400))
 	users := createUsers(server, b.N)
 	var requestCount atomic.Int64
+	// Enough concurrent requests that the writer is never idle.
+	b.SetParallelism(8)
 
 	b.ResetTimer()
 	b.RunParallel(func(iterations *testing.PB) {

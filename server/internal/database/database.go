@@ -19,9 +19,10 @@ import (
 const FileName = "korak.db"
 
 const (
-	// Times are stored as Unix milliseconds, which sort correctly across offsets.
+	// Times are stored as Unix microseconds, which sort correctly across offsets. The driver
+	// would read milliseconds from before September 2001 back as seconds.
 	sharedOptions = "_pragma=busy_timeout(5000)&_pragma=foreign_keys(1)&_pragma=mmap_size(2147483648)" +
-		"&_time_integer_format=unix_milli&_inttotime=1"
+		"&_time_integer_format=unix_micro&_inttotime=1"
 	writerOptions = sharedOptions + "&_pragma=journal_mode(WAL)&_pragma=synchronous(FULL)&_txlock=immediate"
 	readerOptions = sharedOptions + "&_pragma=query_only(1)"
 
@@ -82,7 +83,7 @@ func (db *DB) Close() error {
 
 // Now implements Querier.
 func (db *DB) Now() time.Time {
-	return db.clock.Now().UTC().Truncate(time.Millisecond)
+	return db.clock.Now().UTC().Truncate(time.Microsecond)
 }
 
 // Get implements Querier.

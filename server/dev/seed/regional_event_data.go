@@ -23,6 +23,13 @@ var regionalEvents = []sampleEvent{
 		description: "Pol ure vodene vaje, nato ples na pop, soul in blues.",
 	},
 	{
+		title: "Lindy hop: prvi koraki", eventType: api.EventTypeClass, level: api.EventLevelBeginner, styles: []string{"lindy-hop"},
+		host: "Swing mlin", teachers: []string{"Teja Krajnc"}, location: plesniMlin,
+		start: afterWeeks{1, time.Thursday, 18, 30}, duration: 75 * time.Minute, weekCount: 8,
+		price: "64 €, študenti 48 €", capacity: 24, roleRequired: true,
+		description: "Osem tednov osnovnih ritmov in obratov. Vlogo izberete sami, pare pa med uro menjamo.",
+	},
+	{
 		title: "Blues ob Dravi", eventType: api.EventTypeFestival, styles: []string{"blues", "fusion"},
 		host: "Swing mlin", teachers: []string{"Teja Krajnc", tilen, "Žiga Pavlin"}, location: plesniMlin,
 		start: afterWeeks{5, time.Friday, 20, 0}, duration: 45 * time.Hour,
@@ -56,6 +63,13 @@ var regionalEvents = []sampleEvent{
 		start: afterWeeks{0, time.Thursday, 21, 0}, duration: 4 * time.Hour, weekCount: 7,
 		price:       "5 €",
 		description: "Dva podija i uvodni sat u 21:00. Garderoba i voda uključene su u cijenu.",
+	},
+	{
+		title: "Subotnji swing plesnjak", eventType: api.EventTypeSocial, styles: []string{"lindy-hop", "charleston"},
+		host: "Plesni studio Tramvaj", teachers: []string{"Dora Babić"}, location: dvoranaTramvaj,
+		start: afterWeeks{0, time.Saturday, 20, 0}, duration: 4 * time.Hour, weekCount: 9,
+		price:       "4 €",
+		description: "Veliki orkestri s ploča i limunada na šanku. Prvi sat puštamo sporije pjesme za početnike.",
 	},
 	{
 		title: "Plesnjak uz Treću smjenu", eventType: api.EventTypeSocial, styles: []string{"balkan-folk", "folk"},

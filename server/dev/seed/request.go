@@ -42,6 +42,9 @@ func (s *seeder) sendRequest(ctx context.Context, r request) (resource, error) {
 	httpRequest.Header.Set("Content-Type", "application/json")
 	response := httptest.NewRecorder()
 	s.Handler.ServeHTTP(response, httpRequest)
+	if err := ctx.Err(); err != nil {
+		return resource{}, err
+	}
 
 	var result resource
 	switch response.Code {

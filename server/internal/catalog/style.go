@@ -25,6 +25,10 @@ type style struct {
 	family api.StyleFamily
 }
 
+func (s style) maskBit() int64 {
+	return 1 << (s.number % maskBitCount)
+}
+
 var stylesBySlug = indexStyles()
 
 func indexStyles() map[string]style {
@@ -72,13 +76,21 @@ func CheckKnownStyles(validator *validation.Validator, field string, values []st
 	return slugs
 }
 
-// Mask returns the style_mask column. Styles can share a bit, so a mask only rules rows out.
+// Mask returns the style_mask column. Styles whose numbers differ by 63 share a bit.
 func (s StyleSlugs) Mask() int64 {
 	var mask int64
 	for _, slug := range s {
-		mask |= 1 << (stylesBySlug[slug].number % maskBitCount)
+		mask |= stylesBySlug[slug].maskBit()
 	}
 	return mask
+}
+
+// HasExactMask reports whether no other style shares a bit with these.
+func (s StyleSlugs) HasExactMask() bool {
+	mask := s.Mask()
+	return !slices.ContainsFunc(styles, func(other style) bool {
+		return other.maskBit()&mask != 0 && !slices.Contains(s, other.slug)
+	})
 }
 
 // Names returns the English and the Slovenian name of every style.

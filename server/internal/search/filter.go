@@ -46,8 +46,10 @@ func checkCommonFilter(validator *validation.Validator, params commonParams) com
 func (f commonFilter) addConditions(query *idQuery) {
 	if len(f.styles) > 0 {
 		query.addCondition(`style_mask & :style_mask`, sql.Named("style_mask", f.styles.Mask()))
-		query.addCondition(`EXISTS (SELECT 1 FROM json_each(:styles) WHERE instr(styles, ',' || value || ','))`,
-			sql.Named("styles", database.BindList(f.styles)))
+	}
+	// Comparing slugs costs several times as much as the mask.
+	if !f.styles.HasExactMask() {
+		addSlugFilter(query, f.styles)
 	}
 	if f.origin != nil {
 		origin := f.origin.UnitVector()
@@ -60,4 +62,9 @@ func (f commonFilter) addConditions(query *idQuery) {
 		parameter := "word_" + strconv.Itoa(index)
 		query.addCondition(`instr(search_text, :`+parameter+`)`, sql.Named(parameter, " "+word))
 	}
+}
+
+func addSlugFilter(query *idQuery, styles catalog.StyleSlugs) {
+	query.addCondition(`EXISTS (SELECT 1 FROM json_each(:styles) WHERE instr(styles, ',' || value || ','))`,
+		sql.Named("styles", database.BindList(styles)))
 }

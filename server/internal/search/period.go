@@ -6,13 +6,14 @@ import (
 	"time"
 
 	"korak/server/api"
+	"korak/server/internal/event"
 	"korak/server/internal/localtime"
 	"korak/server/internal/optional"
 	"korak/server/internal/validation"
 )
 
-// maxEventSpan exceeds the 31 days that an event may last, also across a change of offset.
-const maxEventSpan = 32 * localtime.Day
+// maxEventSpan exceeds the duration of every event, also across a change of offset.
+const maxEventSpan = (event.MaxDurationDays + 1) * localtime.Day
 
 var (
 	minDate = time.Time{}

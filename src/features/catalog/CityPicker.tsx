@@ -28,7 +28,10 @@ function CityOptions({onSelect, near}: Pick<Props, 'onSelect' | 'near'>) {
   const {t} = useTranslation('catalog');
   const [searchText, setSearchText] = useState('');
   const debouncedText = useDebouncedValue(searchText.trim());
-  const query = useListPlacesQuery({q: debouncedText || undefined, lat: near?.lat, lng: near?.lng});
+  // With a position and no text the server would suggest the nearest villages, not large cities.
+  const query = useListPlacesQuery(
+    debouncedText ? {q: debouncedText, lat: near?.lat, lng: near?.lng} : {},
+  );
   const places = query.data ?? [];
 
   return (

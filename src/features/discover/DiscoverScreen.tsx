@@ -32,7 +32,8 @@ export function DiscoverScreen({navigation}: TabScreenProps<'Discover'>) {
   catalogApi.endpoints.listStyles.useQuerySubscription();
   const eventParams = {...areaParams, ...getFilterParams(filter)};
   const eventsQuery = useSearchEventsInfiniteQuery(eventParams, {skip: !isRestored});
-  const {currentData: profiles = []} = useListNewProfilesQuery(areaParams, {skip: !isRestored});
+  const profilesQuery = useListNewProfilesQuery(areaParams, {skip: !isRestored});
+  const profiles = profilesQuery.currentData ?? [];
   const isAreaEmpty = filter === 'all' && eventsQuery.currentData?.pages[0]?.items.length === 0;
 
   useScrollToTop(listRef);
@@ -89,6 +90,7 @@ export function DiscoverScreen({navigation}: TabScreenProps<'Discover'>) {
         header={isRestored && !area.origin && !isAreaEmpty ? <LocationPrompt /> : undefined}
         insertedSection={newProfiles}
         emptyState={emptyState}
+        onRefresh={profilesQuery.refetch}
       />
     </Screen>
   );

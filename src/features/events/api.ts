@@ -3,7 +3,7 @@ import {flattenPages, infiniteQueryOptions} from '../../api/pagination';
 import type {EventCard, EventCardList, EventDetail, operations} from '../../api/schema';
 import {getListTags} from '../../api/tags';
 import type {RootState} from '../../state/rootReducer';
-import {selectSavedArea} from '../location/locationSlice';
+import {restoreArea, selectSavedArea} from '../location/locationSlice';
 
 export type EventQuery = Omit<
   NonNullable<operations['searchEvents']['parameters']['query']>,
@@ -24,7 +24,8 @@ export const eventsApi = baseApi.injectEndpoints({
     }),
     getEvent: build.query<EventDetail, string>({
       // The origin only adds `distanceKm`. It is no argument, so that an event has one cache entry.
-      queryFn: async (id, {getState}, _options, sendRequest) => {
+      queryFn: async (id, {dispatch, getState}, _options, sendRequest) => {
+        await dispatch(restoreArea());
         const {origin} = selectSavedArea(getState() as RootState);
         const params = {lat: origin?.lat, lng: origin?.lng};
         const {data, error} = await sendRequest({url: getEventPath(id), params});

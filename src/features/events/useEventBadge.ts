@@ -3,7 +3,7 @@ import type {EventCard} from '../../api/schema';
 import type {BadgeProps} from '../../components/Badge';
 import {useFormatters} from '../../i18n/formatters';
 import {mdiCheck, mdiRepeat} from '../../theme/icons.generated';
-import {isShortPrice} from './isShortPrice';
+import {isShortPrice} from './pricePlacement';
 
 const LOW_CAPACITY_THRESHOLD = 5;
 
@@ -37,17 +37,17 @@ export function useStatusBadge(event: EventCard): BadgeProps | undefined {
   return undefined;
 }
 
-/** Returns the one badge of a card: its status, or else its recurrence, or else its price. */
+/** Returns the one badge of a card: its status, or else its price or recurrence. */
 export function useEventBadge(event: EventCard): BadgeProps | undefined {
-  const {t} = useTranslation();
+  const {t} = useTranslation('events');
   const statusBadge = useStatusBadge(event);
-  const {seriesRule, priceText} = event;
+  const {seriesRule, priceText, type} = event;
+  const recurrenceBadge = seriesRule && {label: t(`badge.${seriesRule}`), icon: mdiRepeat};
+  const priceBadge = isShortPrice(priceText) ? {label: priceText} : undefined;
 
   if (statusBadge) {
     return statusBadge;
   }
-  if (seriesRule) {
-    return {label: t(`recurrenceRule.${seriesRule}`), icon: mdiRepeat};
-  }
-  return isShortPrice(priceText) ? {label: priceText} : undefined;
+  // The price of a repeating class is often that of the whole course, which would mislead here.
+  return type === 'class' ? (recurrenceBadge ?? priceBadge) : (priceBadge ?? recurrenceBadge);
 }

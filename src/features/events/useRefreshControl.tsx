@@ -10,7 +10,7 @@ export interface RefreshableQuery {
 }
 
 /** Returns a `refreshControl` that spins only for a pull, not for a refetch in the background. */
-export function useRefreshControl(query: RefreshableQuery) {
+export function useRefreshControl(query: RefreshableQuery, onRefresh?: () => void) {
   const {colors} = useAppTheme();
   const ensureOnline = useEnsureOnline();
   const showErrorToast = useErrorToast();
@@ -20,6 +20,7 @@ export function useRefreshControl(query: RefreshableQuery) {
     if (query.isUninitialized || !ensureOnline()) {
       return;
     }
+    onRefresh?.();
     setIsRefreshing(true);
     const {error} = await query.refetch();
     setIsRefreshing(false);

@@ -2,12 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
-import {
-  mdiChevronDown,
-  mdiCityVariantOutline,
-  mdiCrosshairsGps,
-  mdiEarth,
-} from '../../theme/icons.generated';
+import {mdiCityVariantOutline, mdiCrosshairsGps} from '../../theme/icons.generated';
 import {CityPicker} from '../catalog/CityPicker';
 import {createDeviceOrigin, type SearchOrigin} from './searchArea';
 import {useDevicePosition} from './useDevicePosition';
@@ -51,12 +46,11 @@ export function OriginChips({value, onChange}: Props) {
         <Chip
           role="button"
           icon={mdiCityVariantOutline}
-          trailingIcon={cityName && mdiChevronDown}
           label={cityName ?? t('chooseCity')}
           isSelected={cityName !== undefined}
           onPress={() => setIsCityPickerOpen(true)}
         />
-        {value && <Chip icon={mdiEarth} label={t('anywhere')} onPress={() => onChange(null)} />}
+        {value && <Chip label={t('anywhere')} onPress={() => onChange(null)} />}
       </ChipRow>
       <CityPicker
         isOpen={isCityPickerOpen}

@@ -5,9 +5,17 @@ import {createDeviceOrigin, DEFAULT_SEARCH_AREA, type SearchArea} from './search
 
 const AREA_CACHE_KEY = 'searchArea';
 
+const initialState = {area: DEFAULT_SEARCH_AREA, isRestored: false, isPermissionDenied: false};
+
+declare module '../../state/rootReducer' {
+  interface InjectedSlices {
+    location: typeof initialState;
+  }
+}
+
 const locationSlice = createSlice({
   name: 'location',
-  initialState: {area: DEFAULT_SEARCH_AREA, isRestored: false, isPermissionDenied: false},
+  initialState,
   reducers: {
     areaChanged(state, {payload: area}: PayloadAction<SearchArea>) {
       state.area = area;
@@ -17,16 +25,17 @@ const locationSlice = createSlice({
       state.isPermissionDenied = payload.isDenied;
     },
   },
+  selectors: {
+    selectSavedArea: state => state.area,
+    selectIsAreaRestored: state => state.isRestored,
+    selectIsPermissionDenied: state => state.isPermissionDenied,
+  },
 }).injectInto(rootReducer);
 
 const {areaChanged} = locationSlice.actions;
 export const {permissionChecked} = locationSlice.actions;
-
-// RootState does not list injected slices, so these take any root object.
-export const selectSavedArea = (state: object) => locationSlice.selectSlice(state).area;
-export const selectIsAreaRestored = (state: object) => locationSlice.selectSlice(state).isRestored;
-export const selectIsPermissionDenied = (state: object) =>
-  locationSlice.selectSlice(state).isPermissionDenied;
+export const {selectSavedArea, selectIsAreaRestored, selectIsPermissionDenied} =
+  locationSlice.selectors;
 
 export function saveArea(area: SearchArea): AppThunk {
   return async (dispatch, _getState, {cache}) => {
@@ -38,6 +47,9 @@ export function saveArea(area: SearchArea): AppThunk {
 /** Moves a "Near me" origin to the current position, or drops it if permission was revoked. */
 function refreshDeviceOrigin(area: SearchArea): AppThunk {
   return async (dispatch, getState, {location}) => {
+    if (area.origin?.kind !== 'device') {
+      return;
+    }
     const permission = await location.getPermission();
     if (permission === 'denied') {
       await dispatch(saveArea({...area, origin: null}));
@@ -51,15 +63,17 @@ function refreshDeviceOrigin(area: SearchArea): AppThunk {
   };
 }
 
+/** Reads the saved area from the device, unless that has already happened. */
 export function restoreArea(): AppThunk {
   return async (dispatch, getState, {cache}) => {
-    const area = (await readCachedValue<SearchArea>(cache, AREA_CACHE_KEY)) ?? DEFAULT_SEARCH_AREA;
     if (selectIsAreaRestored(getState())) {
       return;
     }
-    dispatch(areaChanged(area));
-    if (area.origin?.kind === 'device') {
-      await dispatch(refreshDeviceOrigin(area));
+    const area = (await readCachedValue<SearchArea>(cache, AREA_CACHE_KEY)) ?? DEFAULT_SEARCH_AREA;
+    // Another call, or the user, may have set the area during the read.
+    if (!selectIsAreaRestored(getState())) {
+      dispatch(areaChanged(area));
+      void dispatch(refreshDeviceOrigin(area));
     }
   };
 }

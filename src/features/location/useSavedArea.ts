@@ -10,10 +10,8 @@ export function useSavedArea() {
   const isRestored = useAppSelector(selectIsAreaRestored);
 
   useEffect(() => {
-    if (!isRestored) {
-      void dispatch(restoreArea());
-    }
-  }, [dispatch, isRestored]);
+    void dispatch(restoreArea());
+  }, [dispatch]);
 
   return {area, isRestored, setArea: (nextArea: SearchArea) => dispatch(saveArea(nextArea))};
 }

@@ -2,6 +2,7 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import type {EventDetail, Registration} from '../../api/schema';
 import {applyServerErrors} from '../../forms/applyServerErrors';
@@ -49,13 +50,19 @@ export function useRegistrationForm(event: EventDetail) {
     }
   }
 
-  const submitForm = form.handleSubmit(values => {
+  function submitValues(values: RegistrationFormValues) {
     setSubmitError(undefined);
     return runGuardedAction(() => sendValues(values), {
       summary: getActionSummary(event, t('pendingRegistration')),
       onError: showSubmitError,
     });
-  });
+  }
+
+  function submitForm() {
+    // The keyboard would cover a missing role. An invalid text field takes the focus again.
+    Keyboard.dismiss();
+    return form.handleSubmit(submitValues)();
+  }
 
   return {form, submitForm, submitError, createdRegistrations};
 }

@@ -14,7 +14,7 @@ import {FollowStar} from '../../follows/FollowStar';
 import {RegistrationButton} from '../../registrations/components/RegistrationButton';
 import {getActiveRegistration} from '../../registrations/registrationState';
 import {getFollowTarget} from '../getFollowTarget';
-import {isShortPrice} from '../isShortPrice';
+import {useIsPriceBesideAction} from '../pricePlacement';
 
 interface Props {
   event: EventCard;
@@ -51,8 +51,9 @@ function SecondaryAction({event, detail}: Props) {
 
 function ShortPrice({priceText, variant}: {priceText: string; variant: TextVariant}) {
   const {t} = useTranslation('events');
+  const isBesideAction = useIsPriceBesideAction(priceText);
 
-  if (!isShortPrice(priceText)) {
+  if (!isBesideAction) {
     return null;
   }
   return (
@@ -95,7 +96,7 @@ export function EventActionCard(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  price: {minWidth: 64},
+  price: {minWidth: sizes.button},
   card: {gap: spacing.md},
   buttons: {flexDirection: 'row', gap: spacing.md},
   mainAction: {flex: 1},

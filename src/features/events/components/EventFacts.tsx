@@ -12,11 +12,11 @@ import {
   mdiWeb,
 } from '../../../theme/icons.generated';
 import {isMultiDayEvent} from '../../../utils/wallClock';
-import {formatVenue} from '../formatVenue';
-import {isShortPrice} from '../isShortPrice';
+import {useIsPriceBesideAction} from '../pricePlacement';
 import {useEventLinks} from '../useEventLinks';
 import {useExternalLinks} from '../useExternalLinks';
 
+const MIN_SHOWN_DISTANCE_KM = 0.1;
 // `URL` would throw on a host that the server accepts and a browser does not.
 const HOST_PATTERN = /^https?:\/\/(?:www\.)?([^/?#]+)/i;
 
@@ -36,19 +36,20 @@ export function EventFacts({event, detail}: {event: EventCard; detail?: EventDet
   const {addToCalendar, showOnMap} = useEventLinks(event, detail);
   const {openUrl} = useExternalLinks();
   const {startAt, endAt, priceText, distanceKm = 0} = event;
+  const isPriceBesideAction = useIsPriceBesideAction(priceText);
   const websiteUrl = detail?.websiteUrl;
 
   const schedule = isMultiDayEvent(startAt, endAt)
     ? {
         title: formatters.formatEventDates(startAt, endAt),
-        subtitle: formatters.formatDateTimeRange(startAt, endAt),
+        subtitle: `${formatters.formatDateTime(startAt)} –\n${formatters.formatDateTime(endAt)}`,
       }
     : {
         title: formatters.formatDate(startAt, 'long'),
         subtitle: formatters.formatTimeRange(startAt, endAt),
       };
-  const address = formatVenue(detail?.address ?? '', event.city);
-  const hasDistance = distanceKm >= 0.1;
+  const distance = distanceKm >= MIN_SHOWN_DISTANCE_KM && formatters.formatDistance(distanceKm);
+  const cityLine = [event.city, distance].filter(Boolean).join(' · ');
 
   return (
     <ListGroup>
@@ -66,10 +67,10 @@ export function EventFacts({event, detail}: {event: EventCard; detail?: EventDet
       <ListRow
         icon={mdiMapMarkerOutline}
         title={event.venue}
-        subtitle={hasDistance ? `${address} · ${formatters.formatDistance(distanceKm)}` : address}
+        subtitle={detail?.address ? `${detail.address}\n${cityLine}` : cityLine}
         trailing={<RowLink label={t('map')} aria-label={t('showOnMap')} onPress={showOnMap} />}
       />
-      {priceText !== '' && !isShortPrice(priceText) && (
+      {priceText !== '' && !isPriceBesideAction && (
         <ListRow icon={mdiTagOutline} title={t('price')} subtitle={priceText} />
       )}
       {websiteUrl ? (

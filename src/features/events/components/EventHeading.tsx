@@ -11,6 +11,8 @@ import {useProfileLink} from '../../catalog/useProfileLink';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
 import {EVENT_TYPE_ICONS} from '../eventTypes';
 
+const LONG_TITLE_LENGTH = 60;
+
 function HostLink({host}: {host: ProfileCard}) {
   const {t} = useTranslation('events');
   const {openProfile} = useProfileLink(host);
@@ -47,7 +49,12 @@ export function EventHeading({event, host}: {event: EventCard; host?: ProfileCar
           <Badge icon={mdiRepeat} label={t(`recurrenceRule.${event.seriesRule}`)} />
         )}
       </View>
-      <Text role="heading" variant="detailTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
+      <Text
+        role="heading"
+        variant={event.title.length > LONG_TITLE_LENGTH ? 'sheetTitle' : 'detailTitle'}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {event.title}
       </Text>
       <View style={styles.host}>{host && <HostLink host={host} />}</View>

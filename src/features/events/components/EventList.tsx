@@ -27,6 +27,8 @@ interface Props {
   hasDaySeparators?: boolean;
   /** Returns a badge that replaces the card's own. */
   getBadge?: (event: EventCardData) => BadgeProps | undefined;
+  /** Called on pull to refresh, to reload what `header` and `insertedSection` show. */
+  onRefresh?: () => void;
   contentContainerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<FlatList<EventRow>>;
 }
@@ -38,6 +40,7 @@ export function EventList({
   insertedSection,
   hasDaySeparators = true,
   getBadge,
+  onRefresh,
   contentContainerStyle,
   ref,
 }: Props) {
@@ -46,7 +49,7 @@ export function EventList({
   const contentStyle = useContentStyle();
   const columnCount = useCardColumnCount();
   const now = useNow();
-  const refreshControl = useRefreshControl(query);
+  const refreshControl = useRefreshControl(query, onRefresh);
   const {currentData, error, isFetching} = query;
   const hasInsertedSection = insertedSection !== undefined;
 

@@ -33,9 +33,10 @@ export function CancelRegistrationButton({event, registration}: Props) {
   const followingCount = useFollowingOccurrences(event).filter(getActiveRegistration).length;
 
   async function confirmAndCancel(scope: SeriesScope) {
+    const losesOnlyPosition = scope === 'this' && registration.status === 'waitlisted';
     const isConfirmed = await confirm({
       title: t(`cancel.title.${scope}`),
-      message: t(registration.status === 'confirmed' ? 'cancel.placeLoss' : 'cancel.positionLoss'),
+      message: t(losesOnlyPosition ? 'cancel.positionLoss' : 'cancel.placeLoss'),
       confirmLabel: t('cancel.confirm'),
       cancelLabel: t('cancel.keep'),
       isDestructive: true,

@@ -1,13 +1,14 @@
-import {Controller, useController, type Control} from 'react-hook-form';
+import {useController, useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {DanceRole, EventDetail} from '../../../api/schema';
-import {CheckboxRow} from '../../../components/CheckboxRow';
+import {Banner} from '../../../components/Banner';
 import {FormTextField} from '../../../components/FormTextField';
 import {OptionCards} from '../../../components/OptionCards';
 import {useFormatters} from '../../../i18n/formatters';
 import {useFollowingOccurrences} from '../../events/useOccurrences';
 import type {RegistrationFormValues} from '../registrationFormSchema';
-import {getAllowedRoles} from '../registrationState';
+import {getAllowedRoles, getWaitlistReason} from '../registrationState';
+import {STATUS_APPEARANCES} from '../statusAppearances';
 
 interface Props {
   event: EventDetail;
@@ -64,6 +65,25 @@ function RoleField({event, control}: Props) {
   );
 }
 
+function WaitlistNotice({event, control}: Props) {
+  const {t} = useTranslation('registrations');
+  const {formatDate} = useFormatters();
+  const [scope, danceRole] = useWatch({control, name: ['scope', 'danceRole']});
+  const reason = getWaitlistReason(event, danceRole);
+
+  if (!reason) {
+    return null;
+  }
+  return (
+    <Banner
+      {...STATUS_APPEARANCES.waitlisted}
+      // Only this occurrence is known to have a waitlist.
+      title={scope === 'following' ? formatDate(event.startAt) : undefined}
+      message={t(`waitlistReason.${reason}`)}
+    />
+  );
+}
+
 export function RegistrationFields({event, control}: Props) {
   const {t} = useTranslation('registrations');
 
@@ -80,6 +100,7 @@ export function RegistrationFields({event, control}: Props) {
         enterKeyHint="done"
       />
       {event.roleRequired && <RoleField event={event} control={control} />}
+      <WaitlistNotice event={event} control={control} />
       <FormTextField
         control={control}
         name="partnerName"
@@ -90,19 +111,6 @@ export function RegistrationFields({event, control}: Props) {
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
-      />
-      <Controller
-        control={control}
-        name="hasConsent"
-        render={({field, fieldState}) => (
-          <CheckboxRow
-            ref={field.ref}
-            label={t('form.consent')}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
       />
     </>
   );

@@ -1,15 +1,15 @@
-import {useFormState, useWatch, type Control} from 'react-hook-form';
+import {useController, useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../../api/apiError';
 import {getErrorMessage} from '../../../api/errorMessages';
 import type {EventDetail} from '../../../api/schema';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
+import {CheckboxRow} from '../../../components/CheckboxRow';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {mdiAlertCircleOutline} from '../../../theme/icons.generated';
 import type {RegistrationFormValues} from '../registrationFormSchema';
 import {acceptsRegistrations, getWaitlistReason} from '../registrationState';
-import {STATUS_APPEARANCES} from '../statusAppearances';
 
 interface Props {
   event: EventDetail;
@@ -18,38 +18,36 @@ interface Props {
   onSubmit: () => void;
 }
 
-/** The submit button, under what the user must know before pressing it. */
+/** Consent is fixed above the submit button, so that a small screen cannot scroll it out of view. */
 export function RegistrationFooter({event, control, submitError, onSubmit}: Props) {
   const {t} = useTranslation(['registrations', 'common', 'errors']);
   const isOnline = useIsOnline();
-  const {isSubmitting} = useFormState({control});
-  const waitlistReason = getWaitlistReason(event, useWatch({control, name: 'danceRole'}));
-  const submitLabel = t(waitlistReason ? 'form.submitWaitlisted' : 'form.submit');
-
-  function renderNotice() {
-    if (submitError || !acceptsRegistrations(event)) {
-      const message = submitError
-        ? getErrorMessage(submitError)
-        : t('errors:code.registration_not_open');
-      return <Banner tone="danger" icon={mdiAlertCircleOutline} message={message} />;
-    }
-    return (
-      waitlistReason && (
-        <Banner
-          {...STATUS_APPEARANCES.waitlisted}
-          message={t(`waitlistReason.${waitlistReason}`)}
-        />
-      )
-    );
-  }
+  const {field, fieldState, formState} = useController({control, name: 'hasConsent'});
+  const [scope, danceRole] = useWatch({control, name: ['scope', 'danceRole']});
+  const isClosed = !acceptsRegistrations(event);
+  const joinsWaitlist = scope === 'this' && getWaitlistReason(event, danceRole) !== undefined;
+  const submitLabel = t(joinsWaitlist ? 'form.submitWaitlisted' : 'form.submit');
 
   return (
     <>
-      {renderNotice()}
+      {(isClosed || submitError !== undefined) && (
+        <Banner
+          tone="danger"
+          icon={mdiAlertCircleOutline}
+          message={isClosed ? t('errors:code.registration_not_open') : getErrorMessage(submitError)}
+        />
+      )}
+      <CheckboxRow
+        ref={field.ref}
+        label={t('form.consent')}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
       <Button
         label={hasErrorCode(submitError, 'timeout', 'network') ? t('common:retry') : submitLabel}
-        isLoading={isSubmitting}
-        isDisabled={!acceptsRegistrations(event)}
+        isLoading={formState.isSubmitting}
+        isDisabled={isClosed}
         isDimmed={!isOnline}
         onPress={onSubmit}
       />

@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"korak/server/api"
+	"korak/server/internal/apperror"
 	"korak/server/internal/catalog"
 	"korak/server/internal/database"
 	"korak/server/internal/geo"
@@ -64,7 +65,10 @@ func LoadEventCard(ctx context.Context, querier database.Querier, eventID string
 	if err != nil {
 		return api.EventCard{}, err
 	}
-	return requireCard(cards, "event", eventID)
+	if len(cards) == 0 {
+		return api.EventCard{}, apperror.NotFound("event", eventID)
+	}
+	return cards[0], nil
 }
 
 func (row *eventRow) buildCard(origin *geo.Point) (api.EventCard, error) {

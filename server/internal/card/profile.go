@@ -44,12 +44,3 @@ func LoadProfileCards(ctx context.Context, querier database.Querier, profileIDs 
 	}
 	return cards, nil
 }
-
-// LoadProfileCard returns one card, or a 404.
-func LoadProfileCard(ctx context.Context, querier database.Querier, profileID string) (api.ProfileCard, error) {
-	cards, err := LoadProfileCards(ctx, querier, []string{profileID}, nil)
-	if err != nil {
-		return api.ProfileCard{}, err
-	}
-	return requireCard(cards, "profile", profileID)
-}

@@ -20,7 +20,7 @@ function waitForUrl(child) {
 }
 
 /** Starts the real server and the built web client on a free port, with their own database. */
-export async function startDevServer({isSeeded = false} = {}) {
+export async function startDevServer({isSeeded, startTime}) {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'korak-e2e-'));
   const child = spawn(
     DEV_SERVER_PATH,
@@ -29,6 +29,7 @@ export async function startDevServer({isSeeded = false} = {}) {
       `-data-directory=${dataDirectory}`,
       '-web-directory=dist/web',
       `-seed=${isSeeded}`,
+      `-start-time=${startTime}`,
     ],
     {stdio: ['ignore', 'pipe', 'inherit']},
   );

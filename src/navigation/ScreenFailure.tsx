@@ -4,9 +4,9 @@ import {ErrorState} from '../components/ErrorState';
 import {Screen} from '../components/Screen';
 
 export function ScreenFailure({onRetry}: {onRetry: () => void}) {
-  const {t} = useTranslation(['navigation', 'components']);
+  const {t} = useTranslation(['navigation', 'common']);
   const navigation = useNavigation();
-  const backAction = {label: t('components:back'), onPress: navigation.goBack};
+  const backAction = {label: t('common:back'), onPress: navigation.goBack};
 
   return (
     <Screen>

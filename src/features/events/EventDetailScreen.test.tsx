@@ -12,6 +12,7 @@ import {renderApp} from '../../../test/renderApp';
 import {renderEventDetail} from '../../../test/renderEventDetail';
 
 const path = '/events/event-1';
+const filterShownButtons = names => names.filter(name => screen.queryByRole('button', {name}));
 
 describe('loading', () => {
   it('shows the pressed card before the detail arrives', async () => {
@@ -115,10 +116,19 @@ describe('content', () => {
   ])('with the permissions %j has the organizer actions %j', async (permissions, expectedNames) => {
     await renderEventDetail(permissions);
 
-    const names = ['Edit', 'Attendees', 'Notify'].filter(name =>
-      screen.queryByRole('button', {name}),
-    );
-    expect(names).toEqual(expectedNames);
+    expect(filterShownButtons(['Edit', 'Attendees', 'Notify'])).toEqual(expectedNames);
+  });
+
+  it.each([
+    [{}, []],
+    [{canEdit: true}, ['Cancel event']],
+    [{canEdit: true, canManageHost: true, registrationState: 'ended'}, ['Copy event']],
+  ])('for %j has the menu actions %j', async (overrides, expectedNames) => {
+    await renderEventDetail(overrides);
+
+    await pressButton('More actions');
+
+    expect(filterShownButtons(['Copy event', 'Cancel event'])).toEqual(expectedNames);
   });
 });
 

@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {buildEventCard, buildList, buildRegistration} from '../../../test/builders';
+import {advanceClock} from '../../../test/clock';
 import {buildErrorResponse, pendingResponse, timeoutFailure} from '../../../test/fakes/api';
 import {pressButton, pressControl} from '../../../test/press';
 import {renderEventDetail} from '../../../test/renderEventDetail';
@@ -19,13 +20,14 @@ async function openSheet(eventOverrides = {}, routes = {}) {
 async function submitWithConsent() {
   await pressControl('checkbox', /Share these details/);
   await pressButton(/Confirm registration|Join the waitlist/);
+  await advanceClock(100);
 }
 
 describe('form', () => {
   it('sends the prefilled name, the role and the trimmed partner name', async () => {
     const {api} = await openSheet({roleRequired: true});
     await pressControl('radio', /Follower/);
-    fireEvent.changeText(screen.getByLabelText("Partner's name (optional)"), ' Žiga Čuš ');
+    await userEvent.paste(screen.getByLabelText("Partner's name (optional)"), ' Žiga Čuš ');
 
     await submitWithConsent();
 
@@ -76,7 +78,7 @@ describe('form', () => {
 
   it('asks before discarding typed text', async () => {
     await openSheet();
-    fireEvent.changeText(screen.getByLabelText("Partner's name (optional)"), 'Žiga');
+    await userEvent.paste(screen.getByLabelText("Partner's name (optional)"), 'Žiga');
 
     await pressButton('Close');
 
@@ -100,7 +102,7 @@ describe('result', () => {
     await screen.findByText('Confirmed');
 
     await pressButton('Done');
-    await screen.findByRole('heading', {name: 'Swingout clinic'});
+    await advanceClock(1_000);
 
     expect(screen.queryByText('Confirmed')).toBeNull();
     expect(screen.getByText("You're registered")).toBeVisible();

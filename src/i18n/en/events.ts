@@ -45,5 +45,7 @@ export default {
     EditEvent: 'Edit',
     Attendees: 'Attendees',
     NotifyAttendees: 'Notify',
+    copy: 'Copy event',
+    cancel: 'Cancel event',
   },
 };

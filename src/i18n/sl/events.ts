@@ -47,5 +47,7 @@ export default {
     EditEvent: 'Uredi',
     Attendees: 'Udeleženci',
     NotifyAttendees: 'Obvesti',
+    copy: 'Kopiraj dogodek',
+    cancel: 'Odpovej dogodek',
   },
 };

@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildEventCard, buildList} from '../../../../test/builders';
 import {advanceClock} from '../../../../test/clock';
 import {buildErrorResponse} from '../../../../test/fakes/api';

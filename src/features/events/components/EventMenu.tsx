@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import type {EventDetail} from '../../../api/schema';
+import {ActionSheet, type SheetAction} from '../../../components/ActionSheet';
+import {
+  mdiCalendarPlusOutline,
+  mdiCalendarRemoveOutline,
+  mdiContentCopy,
+  mdiMapOutline,
+} from '../../../theme/icons.generated';
+import {useCancelEvent} from '../../eventEditor/actions/useCancelEvent';
+import {useCopyEvent} from '../../eventEditor/actions/useCopyEvent';
+import {useEventLinks} from '../useEventLinks';
+import {useOrganizerActions} from '../useOrganizerActions';
+
+interface Props {
+  event: EventDetail;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function EventMenu({event, ...sheetProps}: Props) {
+  const {t} = useTranslation('events');
+  const {addToCalendar, showOnMap} = useEventLinks(event, event);
+  const {copyEvent} = useCopyEvent();
+  const {cancelEvent, cancelSheet} = useCancelEvent();
+  const actions: SheetAction[] = [...useOrganizerActions(event)];
+
+  if (event.canManageHost) {
+    actions.push({
+      label: t('organizer.copy'),
+      icon: mdiContentCopy,
+      onPress: () => copyEvent(event),
+    });
+  }
+  if (addToCalendar) {
+    actions.push({label: t('addToCalendar'), icon: mdiCalendarPlusOutline, onPress: addToCalendar});
+  }
+  if (showOnMap) {
+    actions.push({label: t('showOnMap'), icon: mdiMapOutline, onPress: showOnMap});
+  }
+  if (event.canEdit && event.status === 'published' && event.registrationState !== 'ended') {
+    actions.push({
+      label: t('organizer.cancel'),
+      icon: mdiCalendarRemoveOutline,
+      isDanger: true,
+      onPress: () => cancelEvent(event),
+    });
+  }
+
+  return (
+    <>
+      <ActionSheet {...sheetProps} title={event.title} actions={actions} />
+      {cancelSheet}
+    </>
+  );
+}

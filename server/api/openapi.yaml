@@ -2025,7 +2025,7 @@ components:
           allOf:
             - {$ref: '#/components/schemas/Recurrence'}
           nullable: true
-          description: In an update, a value that differs from the stored one replaces the series of a draft, starting at this occurrence; absent keeps the series.
+          description: In an update, a value that differs from the stored one replaces the series of a draft, starting at this occurrence, and so does a new start date with scope=following; absent keeps the series.
 
     EventUpdate:
       allOf:

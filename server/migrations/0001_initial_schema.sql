@@ -1,4 +1,4 @@
--- TIMESTAMP columns hold Unix milliseconds. Local dates are YYYY-MM-DD text.
+-- TIMESTAMP columns hold Unix microseconds. Local dates are YYYY-MM-DD text.
 -- A styles column holds slugs between commas, in the organizer's order: ",salsa,bachata,".
 
 -- +goose Up

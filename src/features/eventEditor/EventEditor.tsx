@@ -119,7 +119,12 @@ export function EventEditor({defaultValues, initialEvent, initialStep}: Props) {
                 isDraft={isDraft}
                 onOpenStep={openStep}
               />
-              {savedEvent && <EventActions event={savedEvent} onRemoved={submission.closeEditor} />}
+              {savedEvent && (
+                <EventActions
+                  event={savedEvent}
+                  onRemoved={isDraft ? submission.closeDeletedDraft : submission.closeEditor}
+                />
+              )}
             </>
           )}
         </EditorColumns>

@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation, type NavigationAction} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
@@ -8,9 +8,9 @@ import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useEnsureOnline} from '../../hooks/useEnsureOnline';
 import {useErrorToast} from '../../hooks/useErrorToast';
 import {useGuardedAction} from '../../hooks/useGuardedAction';
-import type {ScreenProps} from '../../navigation/routes';
 import {mdiCheck} from '../../theme/icons.generated';
 import type {PhotoUpload} from '../photos/usePhotoUpload';
+import {isOpenedFromDetail} from '../profileEditor/isOpenedFromDetail';
 import {usePublishEvent} from './actions/usePublishEvent';
 import {useScopePrompt} from './actions/useScopePrompt';
 import {applySaveError} from './form/applySaveError';
@@ -45,7 +45,7 @@ export function useEventSubmission({
   saveValues,
 }: Options) {
   const {t} = useTranslation(['eventEditor', 'common']);
-  const navigation = useNavigation<ScreenProps<'EditEvent'>['navigation']>();
+  const navigation = useNavigation();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const ensureOnline = useEnsureOnline();
@@ -56,18 +56,20 @@ export function useEventSubmission({
   const {allowLeaving} = useDiscardGuard(isDirty || coverUpload.progress !== undefined);
   const [pendingIntent, setPendingIntent] = useState<Intent>();
 
-  function closeEditor() {
+  const hasDetailBeneath = () => isOpenedFromDetail(navigation.getState(), eventId);
+
+  function closeEditor(action: NavigationAction = StackActions.pop()) {
     allowLeaving();
-    navigation.goBack();
+    navigation.dispatch(action);
+  }
+
+  function closeDeletedDraft() {
+    closeEditor(StackActions.pop(hasDetailBeneath() ? 2 : 1));
   }
 
   function showEvent() {
-    const {name, params = {}} = navigation.getState().routes.at(-2) ?? {};
-    const isEventBeneath =
-      name === 'EventDetail' && 'eventId' in params && params.eventId === eventId;
-    allowLeaving();
-    navigation.dispatch(
-      isEventBeneath ? StackActions.pop() : StackActions.replace('EventDetail', {eventId}),
+    closeEditor(
+      hasDetailBeneath() ? StackActions.pop() : StackActions.replace('EventDetail', {eventId}),
     );
   }
 
@@ -134,5 +136,5 @@ export function useEventSubmission({
     setPendingIntent(undefined);
   }
 
-  return {submitForm, pendingIntent, closeEditor, scopeSheet};
+  return {submitForm, pendingIntent, closeEditor, closeDeletedDraft, scopeSheet};
 }

@@ -1,5 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {FormProvider, useForm, type FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -19,6 +19,7 @@ import {mdiCheck} from '../../theme/icons.generated';
 import {usePhotoUpload} from '../photos/usePhotoUpload';
 import {DeleteProfileButton} from './components/DeleteProfileButton';
 import {ProfileFields} from './components/ProfileFields';
+import {isOpenedFromDetail} from './isOpenedFromDetail';
 import {profileSchema, toProfileInput, type ProfileValues} from './profileForm';
 import {useSaveProfile} from './useSaveProfile';
 
@@ -44,10 +45,14 @@ export function ProfileEditor({title, kind, profileId, defaultValues}: Props) {
   const photoUpload = usePhotoUpload(path => form.setValue('photoUrl', path, {shouldDirty: true}));
   const {allowLeaving} = useDiscardGuard(isDirty || photoUpload.progress !== undefined);
 
-  function closeEditor(message: string) {
+  function closeEditor(message: string, screenCount = 1) {
     showToast({message, icon: mdiCheck});
     allowLeaving();
-    navigation.goBack();
+    navigation.dispatch(StackActions.pop(screenCount));
+  }
+
+  function closeDeletedProfile(id: string) {
+    closeEditor(t('deletion.done'), isOpenedFromDetail(navigation.getState(), id) ? 2 : 1);
   }
 
   function showSaveError(error: unknown) {
@@ -97,7 +102,7 @@ export function ProfileEditor({title, kind, profileId, defaultValues}: Props) {
           <DeleteProfileButton
             kind={kind}
             id={profileId}
-            onDeleted={() => closeEditor(t('deletion.done'))}
+            onDeleted={() => closeDeletedProfile(profileId)}
           />
         ) : null}
       </FormScreen>

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
 import {mdiAlertOutline} from '../../../theme/icons.generated';
+import {spacing} from '../../../theme/tokens';
 import type {FieldGroup, MergeResult} from '../form/mergeValues';
 
 interface Props {
@@ -24,16 +26,25 @@ export function ConflictBanner({
   ];
 
   return (
-    <View role="alert">
+    <View role="alert" style={styles.container}>
       <Banner
         tone="warning"
         icon={mdiAlertOutline}
         title={t('errors:code.version_conflict')}
-        message={sentences.filter(Boolean).join(' ')}
-        action={
-          hasOverlap ? {label: t('conflict.acceptTheirs'), onPress: onAcceptTheirs} : undefined
-        }
+        message={sentences.filter(Boolean).join('\n')}
       />
+      {hasOverlap && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('conflict.acceptTheirs')}
+          onPress={onAcceptTheirs}
+        />
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {gap: spacing.sm},
+});

@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import type {ProfileKind, TeacherRole} from '../../../api/schema';
 import {Avatar} from '../../../components/Avatar';
 import {FormTextField} from '../../../components/FormTextField';
+import {IconTile} from '../../../components/IconTile';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {mdiImageOutline} from '../../../theme/icons.generated';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
 import {PhotoField} from '../../photos/PhotoField';
 import type {PhotoUpload} from '../../photos/usePhotoUpload';
@@ -13,6 +15,7 @@ import {ChoiceField} from './ChoiceField';
 import {StylesField} from './StylesField';
 import {WebsiteField} from './WebsiteField';
 
+const PHOTO_SIZE = 72;
 const TEACHER_ROLES: TeacherRole[] = ['teacher', 'artist', 'DJ', 'musician'];
 
 interface Props {
@@ -61,9 +64,13 @@ function ProfilePhotoField({photoUpload}: Pick<Props, 'photoUpload'>) {
       value={photoUrl}
       error={errors.photoUrl?.message}
       upload={photoUpload}
-      renderPreview={url => (
-        <Avatar name={name} family={getFamily(styles)} photoUrl={url} size={72} />
-      )}
+      renderPreview={url =>
+        url || name.trim() ? (
+          <Avatar name={name} family={getFamily(styles)} photoUrl={url} size={PHOTO_SIZE} />
+        ) : (
+          <IconTile icon={mdiImageOutline} size={PHOTO_SIZE} />
+        )
+      }
     />
   );
 }

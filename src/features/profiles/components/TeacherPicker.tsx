@@ -114,7 +114,7 @@ function TeacherList({value, onChange, lockedId, origin}: ListProps) {
         style={styles.list}
       />
       {removableTeachers.length > 0 && (
-        <ChipRow isScrollable>
+        <ChipRow isScrollable style={styles.selection}>
           {removableTeachers.map(teacher => (
             <Chip
               key={teacher.id}
@@ -131,5 +131,6 @@ function TeacherList({value, onChange, lockedId, origin}: ListProps) {
 
 const styles = StyleSheet.create({
   list: {marginHorizontal: -CARD_PADDING},
+  selection: {marginBottom: spacing.sm},
   spinner: {padding: spacing.xxl},
 });

@@ -5,8 +5,6 @@ import {CARD_PADDING} from '../../../components/Card';
 import {FormField} from '../../../components/FormField';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
-import {useToast} from '../../../components/useToast';
-import {useServices} from '../../../services/ServicesProvider';
 import type {Coordinates, MapTarget} from '../../../services/types';
 import {
   mdiMapMarkerCheckOutline,
@@ -14,6 +12,7 @@ import {
   mdiOpenInNew,
 } from '../../../theme/icons.generated';
 import {spacing} from '../../../theme/tokens';
+import {useExternalLinks} from '../../events/useExternalLinks';
 
 interface Props {
   pin: Coordinates | null;
@@ -24,13 +23,8 @@ interface Props {
 }
 
 export function PinCard({pin, mapTarget, onEdit, onRemove}: Props) {
-  const {t} = useTranslation(['venue', 'errors']);
-  const {links} = useServices();
-  const showToast = useToast();
-
-  function openMap(target: MapTarget) {
-    links.openMap(target).catch(() => showToast({message: t('errors:cannotOpenLink')}));
-  }
+  const {t} = useTranslation('venue');
+  const {openMap} = useExternalLinks();
 
   return (
     <FormField label={t('pin.optionalLabel')}>

@@ -1,0 +1,89 @@
+import {screen} from '@testing-library/react-native';
+import {
+  fillField,
+  openStep,
+  pressControl,
+  renderSavedEvent,
+  saveDraft,
+} from '../../../test/editors';
+import {buildErrorResponse, pendingResponse} from '../../../test/fakes/api';
+import {advanceClock} from '../../../test/clock';
+
+function renderCover(uploadResponse) {
+  return renderSavedEvent(
+    {status: 'draft', coverUrl: '/api/v1/photos/old'},
+    {step: 'basics', routes: {'POST /photos': uploadResponse}},
+  );
+}
+
+it('saves a photo whose upload ends on another step', async () => {
+  let finishUpload;
+  const {api} = await renderCover(() => new Promise(resolve => (finishUpload = resolve)));
+  await pressControl('Replace');
+  await openStep('Where');
+
+  finishUpload({url: '/api/v1/photos/new'});
+  await advanceClock(100);
+
+  expect((await saveDraft(api)).coverUrl).toBe('/api/v1/photos/new');
+});
+
+it('removes the photo', async () => {
+  const {api} = await renderCover();
+
+  await pressControl('Remove photo');
+
+  expect((await saveDraft(api)).coverUrl).toBeNull();
+});
+
+it('shows the progress of an upload', async () => {
+  await renderCover(pendingResponse);
+
+  await pressControl('Replace');
+
+  expect(screen.getByRole('progressbar', {name: 'Uploading'})).toBeVisible();
+});
+
+it('refuses to save during an upload', async () => {
+  await renderCover(pendingResponse);
+  await pressControl('Replace');
+
+  await pressControl('Save draft');
+
+  expect(screen.getByText(/still uploading/)).toBeOnTheScreen();
+});
+
+it('explains an unsupported file', async () => {
+  await renderCover(buildErrorResponse(400, 'unsupported_image'));
+
+  await pressControl('Replace');
+
+  expect(screen.getByText(/Choose a JPEG, PNG or WebP/)).toBeVisible();
+});
+
+it('keeps the previous photo when an upload fails', async () => {
+  const {api} = await renderCover(buildErrorResponse(400, 'unsupported_image'));
+  await fillField('Title', 'New title');
+
+  await pressControl('Replace');
+
+  expect((await saveDraft(api)).coverUrl).toBe('/api/v1/photos/old');
+});
+
+it('names the limit for an oversized file', async () => {
+  const {services} = await renderCover();
+  services.photoPicker.pickPhoto.mockResolvedValue({byteCount: 16_000_000});
+
+  await pressControl('Replace');
+
+  expect(screen.getByText(/under 15 MB/)).toBeVisible();
+});
+
+it('explains a failure of the picker', async () => {
+  const {services} = await renderCover();
+  services.photoPicker.pickPhoto.mockRejectedValue(new Error('permission'));
+
+  await pressControl('Replace');
+
+  expect(screen.getByText(/couldn't open this photo/)).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {BackHandler, Platform, type ScrollViewInstance} from 'react-native';
+import {BackHandler, Platform, type ScrollViewInstance, type ViewInstance} from 'react-native';
 import {
   fieldsByStep,
   listInvalidFields,
@@ -17,6 +17,7 @@ export function useEditorSteps(form: EventForm, initialStep?: Step) {
   const isSequential = initialStep === undefined;
   const isScreenFocused = useIsFocused();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const headingRef = useRef<ViewInstance>(null);
   const [target, setTarget] = useState<{step: Step; name?: EventField}>({
     step: initialStep ?? 'basics',
   });
@@ -29,6 +30,9 @@ export function useEditorSteps(form: EventForm, initialStep?: Step) {
     scrollViewRef.current?.scrollTo({y: 0, animated: false});
     if (target.name) {
       form.setFocus(target.name);
+    } else {
+      // Keyboard focus would otherwise stay on Next, which becomes Publish.
+      headingRef.current?.focus();
     }
   }, [form, target]);
 
@@ -68,5 +72,14 @@ export function useEditorSteps(form: EventForm, initialStep?: Step) {
     return previousStep !== undefined;
   }
 
-  return {step, index, isSequential, scrollViewRef, openStep, openPreviousStep, focusFirstError};
+  return {
+    step,
+    index,
+    isSequential,
+    scrollViewRef,
+    headingRef,
+    openStep,
+    openPreviousStep,
+    focusFirstError,
+  };
 }

@@ -101,6 +101,7 @@ export default {
   },
   preview: {label: 'What dancers see', untitled: 'Your event'},
   review: {
+    saveDraft: 'Save draft',
     pastStart: 'The start date is in the past.',
     noRegistration: 'No registration in Korak',
     unlimited: 'Unlimited places',

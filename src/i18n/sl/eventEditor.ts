@@ -59,7 +59,7 @@ export default {
   },
   recurrence: {
     label: 'Ponavljanje',
-    rules: {never: 'Nikoli', weekly: 'Vsak teden', biweekly: 'Na 2 tedna', monthly: 'Mesečno'},
+    rules: {never: 'Ne', weekly: 'Tedensko', biweekly: 'Na 14 dni', monthly: 'Mesečno'},
     until: 'Do',
     untilDate: 'do {{date}}',
     lastDate: 'zadnji {{date}}',
@@ -85,7 +85,7 @@ export default {
   },
   registration: {
     isOpen: 'Rezervacije v aplikaciji',
-    isOpenHint: 'S čakalnim seznamom, ko zmanjka mest',
+    isOpenHint: 'S čakalnim seznamom',
     price: 'Cena (neobvezno)',
     pricePlaceholder: 'npr. 12 €',
     capacity: 'Število mest',
@@ -104,6 +104,7 @@ export default {
   },
   preview: {label: 'Kaj vidijo plesalci', untitled: 'Tvoj dogodek'},
   review: {
+    saveDraft: 'Shrani',
     pastStart: 'Datum začetka je v preteklosti.',
     noRegistration: 'Brez rezervacij v aplikaciji',
     unlimited: 'Neomejeno število mest',
@@ -162,7 +163,7 @@ export default {
     unknown: 'Obveščeni bodo vsi, ki imajo rezervacijo ali spremljajo dogodek.',
   },
   changes: {
-    action: 'Shrani spremembe',
+    action: 'Shrani',
     title: 'Želiš shraniti spremembe?',
     silent: 'Obvestila o spremembi ne bo, ker čas in prizorišče ostajata enaka.',
     none: 'Ni še nobene spremembe',

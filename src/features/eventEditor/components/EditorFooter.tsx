@@ -42,7 +42,7 @@ function useFooterActions({editorSteps, submission, isDraft}: Props): {
   if (step === 'review') {
     return {
       main: createSubmitAction('publish', t('publish.action')),
-      leading: createSubmitAction('save', t('saveDraft')),
+      leading: createSubmitAction('save', t('review.saveDraft')),
     };
   }
   if (!isSequential) {

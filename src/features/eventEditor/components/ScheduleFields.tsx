@@ -91,7 +91,7 @@ function DateTimeRow({
   const {date, timeOfDay} = splitTime(field.value);
   return (
     <FormField hint={hint} error={fieldState.error?.message}>
-      <FieldRow minWidths={[154, 116]}>
+      <FieldRow minWidths={[164, 144]}>
         <DateField
           ref={field.ref}
           mode="date"

@@ -1,6 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {StepIndicator} from '../../../components/StepIndicator';
 import {Text} from '../../../components/Text';
 import type {EventValues} from '../form/eventValues';
@@ -12,7 +12,7 @@ interface Props {
   isDraft: boolean;
 }
 
-export function StepHeader({editorSteps: {step, index, openStep}, isDraft}: Props) {
+export function StepHeader({editorSteps: {step, index, headingRef, openStep}, isDraft}: Props) {
   const {t} = useTranslation('eventEditor');
   const city = useWatch<EventValues, 'city'>({name: 'city'});
   const heading = step === 'review' && !isDraft ? 'published' : step;
@@ -25,7 +25,7 @@ export function StepHeader({editorSteps: {step, index, openStep}, isDraft}: Prop
         lastEnabledIndex={steps.length - 1}
         onSelect={selectedIndex => openStep(steps[selectedIndex] ?? step)}
       />
-      <View aria-live="polite">
+      <View ref={headingRef} tabIndex={-1} aria-live="polite" style={styles.heading}>
         <Text role="heading" aria-level={2} variant="sheetTitle">
           {t(`headings.${heading}.title`)}
         </Text>
@@ -34,3 +34,7 @@ export function StepHeader({editorSteps: {step, index, openStep}, isDraft}: Prop
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {outlineStyle: 'solid', outlineWidth: 0},
+});

@@ -34,7 +34,7 @@ export function RegistrationStep() {
           onChange={isOpen => setValue('registrationOpen', isOpen, {shouldDirty: true})}
         />
       </ListGroup>
-      <FieldRow minWidths={[135, 135]}>
+      <FieldRow minWidths={[150, 150]}>
         <FormTextField name="priceText" label={t('price')} placeholder={t('pricePlaceholder')} />
         <FormTextField
           name="capacity"

@@ -13,6 +13,7 @@ import (
 	"korak/server/internal/apperror"
 	"korak/server/internal/auth"
 	"korak/server/internal/database"
+	"korak/server/internal/follow"
 	"korak/server/internal/profile"
 	"korak/server/internal/validation"
 )
@@ -63,11 +64,10 @@ func loadUser(ctx context.Context, querier database.Querier, userID string) (api
 	var user api.User
 	err := querier.Get(ctx, &user, `
 		SELECT id, email, display_name, language, notify_changes, notify_new_events, notify_by_email, created_at,
-			(SELECT count(*) FROM profile_follows JOIN profiles ON profiles.id = profile_id
-			 WHERE user_id = users.id AND hidden_at IS NULL) AS followed_profile_count,
+			(SELECT count(*) FROM (`+follow.FollowedProfileIDs+`)) AS followed_profile_count,
 			EXISTS (SELECT 1 FROM profiles WHERE owner_id = users.id)
 				OR EXISTS (SELECT 1 FROM school_members WHERE user_id = users.id) AS is_organizer
-		FROM users WHERE id = ?`, userID)
+		FROM users WHERE id = :user_id`, sql.Named("user_id", userID))
 	if err != nil {
 		return api.User{}, fmt.Errorf("load user %s: %w", userID, err)
 	}

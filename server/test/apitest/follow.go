@@ -1,13 +1,27 @@
 package apitest
 
+import (
+	"github.com/stretchr/testify/require"
+
+	"korak/server/api"
+)
+
+// SubmitFollow tries to follow the target.
+func (c *Client) SubmitFollow(targetType api.TargetType, targetID string) *Response {
+	return c.Post("/follows", api.FollowInput{TargetType: targetType, TargetID: targetID})
+}
+
 // FollowEvent makes the client a follower of the event.
 func (c *Client) FollowEvent(eventID string) {
 	c.Server.T.Helper()
-	c.Server.ExecSQL(`INSERT INTO event_follows (event_id, user_id, created_at) VALUES (?, ?, ?)`, eventID, c.User.ID, c.Server.DB.Now())
+	c.SubmitFollow(api.TargetTypeEvent, eventID).RequireSuccess()
 }
 
 // FollowProfile makes the client a follower of a school or teacher.
 func (c *Client) FollowProfile(profileID string) {
-	c.Server.T.Helper()
-	c.Server.ExecSQL(`INSERT INTO profile_follows (profile_id, user_id, created_at) VALUES (?, ?, ?)`, profileID, c.User.ID, c.Server.DB.Now())
+	t := c.Server.T
+	t.Helper()
+	var targetType api.TargetType
+	require.NoError(t, c.Server.DB.Get(t.Context(), &targetType, `SELECT kind FROM profiles WHERE id = ?`, profileID))
+	c.SubmitFollow(targetType, profileID).RequireSuccess()
 }

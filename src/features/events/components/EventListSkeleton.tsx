@@ -2,9 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
 import {radius, sizes, spacing} from '../../../theme/tokens';
-import {CardRow, useCardColumnCount} from './CardRow';
-
-const ROW_COUNT = 4;
+import {SkeletonGrid} from './SkeletonGrid';
 
 function CardSkeleton() {
   return (
@@ -21,18 +19,10 @@ function CardSkeleton() {
 }
 
 export function EventListSkeleton({hasDaySeparator}: {hasDaySeparator: boolean}) {
-  const columnCount = useCardColumnCount();
-
   return (
     <SkeletonGroup>
       {hasDaySeparator && <Skeleton width={110} height={10} style={styles.separator} />}
-      {Array.from({length: ROW_COUNT}, (_row, rowIndex) => (
-        <CardRow key={rowIndex} columnCount={columnCount}>
-          {Array.from({length: columnCount}, (_column, columnIndex) => (
-            <CardSkeleton key={columnIndex} />
-          ))}
-        </CardRow>
-      ))}
+      <SkeletonGrid rowCount={4} CardSkeleton={CardSkeleton} />
     </SkeletonGroup>
   );
 }

@@ -3,4 +3,11 @@ export default {
   offline: 'Offline',
   remove: 'Remove {{label}}',
   step: 'Step {{number}} of {{total}}: {{label}}',
+  dateRange: {
+    pick: 'Pick dates',
+    start: 'From',
+    end: 'To',
+    missing: 'Choose a date.',
+    reversed: "The last day can't be before the first.",
+  },
 };

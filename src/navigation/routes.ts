@@ -3,9 +3,27 @@ import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigatio
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ProfileKind} from '../api/schema';
 
+/** The query string of Search. A link can hold any text, so the screen validates each value. */
+export type SearchParams = Partial<
+  Record<
+    | 'segment'
+    | 'q'
+    | 'style'
+    | 'city'
+    | 'near'
+    | 'radius'
+    | 'date'
+    | 'type'
+    | 'level'
+    | 'teacher'
+    | 'role',
+    string
+  >
+>;
+
 export type TabParamList = {
   Discover: undefined;
-  Search: {segment?: 'events' | 'schools' | 'teachers'} | undefined;
+  Search: SearchParams | undefined;
   MyEvents: undefined;
   Notifications: undefined;
   Profile: undefined;

@@ -2,6 +2,7 @@
 package app
 
 import (
+	"context"
 	"net/http"
 
 	"korak/server/api"
@@ -12,6 +13,7 @@ import (
 	"korak/server/internal/notification"
 	"korak/server/internal/realtime"
 	"korak/server/internal/registration"
+	"korak/server/internal/statistics"
 )
 
 // Config holds the validated settings.
@@ -46,6 +48,7 @@ type App struct {
 	notifier      *notification.Notifier
 	registrations *registration.Service
 	events        *event.Service
+	views         *statistics.ViewCounter
 }
 
 // New assembles the application. It starts no listener or job; see Serve.
@@ -66,6 +69,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	a.notifier = &notification.Notifier{DB: db, Hub: a.hub, PushSender: pushSender}
 	a.registrations = &registration.Service{Hub: a.hub, Notifier: a.notifier}
 	a.events = &event.Service{Hub: a.hub, Notifier: a.notifier, Registrations: a.registrations}
+	a.views = statistics.NewViewCounter(db)
 
 	if a.Handler, err = a.buildRouter(); err != nil {
 		return nil, err
@@ -82,5 +86,5 @@ func (a *App) WaitForDeliveries() {
 func (a *App) Close() error {
 	a.WaitForDeliveries()
 	a.hub.Close()
-	return nil
+	return a.views.Flush(context.Background())
 }

@@ -23,6 +23,7 @@ type job struct {
 
 func (a *App) listJobs() []job {
 	return []job{
+		{"flush event views", "@every 5s", a.views.Flush},
 		{"refresh event listings", "@every 5m", a.bindDatabase(event.RefreshListings)},
 		{"delete expired credentials", "@hourly", a.bindDatabase(account.DeleteExpiredCredentials)},
 		{"delete expired rate limit entries", "@hourly", a.bindDatabase(ratelimit.DeleteExpiredEntries)},

@@ -11,6 +11,7 @@ import (
 	"korak/server/internal/app"
 	"korak/server/internal/auth"
 	"korak/server/internal/database"
+	"korak/server/internal/storage"
 	"korak/server/test/fake"
 )
 
@@ -46,7 +47,9 @@ func openServer(ctx context.Context, directory string, mailOutput io.Writer) (*d
 		Operator:     api.Operator{Name: "Korak development server", ContactEmail: "operator@example.org"},
 		WebDirectory: *webDirectory,
 	}
-	dependencies := app.Dependencies{DB: server.db, Mailer: server.mailer, WrapPushSender: server.pushSender.WrapSender}
+	dependencies := app.Dependencies{
+		DB: server.db, Mailer: server.mailer, Storage: storage.Directory{Path: directory}, WrapPushSender: server.pushSender.WrapSender,
+	}
 	if server.app, err = app.New(config, dependencies); err != nil {
 		return nil, errors.Join(err, server.db.Close())
 	}

@@ -11,9 +11,11 @@ import (
 	"korak/server/internal/event"
 	"korak/server/internal/mail"
 	"korak/server/internal/notification"
+	"korak/server/internal/photo"
 	"korak/server/internal/realtime"
 	"korak/server/internal/registration"
 	"korak/server/internal/statistics"
+	"korak/server/internal/storage"
 )
 
 // Config holds the validated settings.
@@ -26,13 +28,16 @@ type Config struct {
 	Operator       api.Operator
 	// WebDirectory holds the built web client. When it is empty, only the API is served.
 	WebDirectory string
+	// BackupDirectory receives the daily backups. When it is empty, none are made.
+	BackupDirectory string
 }
 
 // Dependencies holds what an entry point constructs. The dev entry and tests pass stand-ins.
 type Dependencies struct {
 	// DB also provides the clock.
-	DB     *database.DB
-	Mailer mail.Mailer
+	DB      *database.DB
+	Mailer  mail.Mailer
+	Storage storage.Store
 	// WrapPushSender, when set, receives the WebSocket sender and returns the sender to use.
 	WrapPushSender func(socketSender realtime.PushSender) realtime.PushSender
 }
@@ -48,6 +53,7 @@ type App struct {
 	notifier      *notification.Notifier
 	registrations *registration.Service
 	events        *event.Service
+	photos        *photo.Service
 	views         *statistics.ViewCounter
 }
 
@@ -70,6 +76,7 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	a.registrations = &registration.Service{Hub: a.hub, Notifier: a.notifier}
 	a.events = &event.Service{Hub: a.hub, Notifier: a.notifier, Registrations: a.registrations}
 	a.views = statistics.NewViewCounter(db)
+	a.photos = &photo.Service{DB: db, Storage: dependencies.Storage}
 
 	if a.Handler, err = a.buildRouter(); err != nil {
 		return nil, err

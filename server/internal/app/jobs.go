@@ -9,6 +9,7 @@ import (
 	"github.com/robfig/cron/v3"
 
 	"korak/server/internal/account"
+	"korak/server/internal/backup"
 	"korak/server/internal/database"
 	"korak/server/internal/event"
 	"korak/server/internal/ratelimit"
@@ -27,7 +28,17 @@ func (a *App) listJobs() []job {
 		{"refresh event listings", "@every 5m", a.bindDatabase(event.RefreshListings)},
 		{"delete expired credentials", "@hourly", a.bindDatabase(account.DeleteExpiredCredentials)},
 		{"delete expired rate limit entries", "@hourly", a.bindDatabase(ratelimit.DeleteExpiredEntries)},
+		{"delete unreferenced photos", "@hourly", a.photos.DeleteUnreferenced},
+		// Hourly, so that a server that was down at midnight still gets that day's backup.
+		{"create daily backup", "@hourly", a.createDailyBackup},
 	}
+}
+
+func (a *App) createDailyBackup(ctx context.Context) error {
+	if a.config.BackupDirectory == "" {
+		return nil
+	}
+	return backup.CreateDailyBackup(ctx, a.dependencies.DB, a.config.BackupDirectory)
 }
 
 func (a *App) bindDatabase(run func(context.Context, *database.DB) error) func(context.Context) error {

@@ -18,6 +18,7 @@ import (
 	"korak/server/internal/app"
 	"korak/server/internal/clock"
 	"korak/server/internal/database"
+	"korak/server/internal/storage"
 	"korak/server/test/fake"
 )
 
@@ -86,7 +87,10 @@ func NewServer(t testing.TB, options ...ServerOption) *Server {
 		SigningKey: "signing-key-for-tests-of-32-bytes",
 		Operator:   api.Operator{Name: "Test operator", ContactEmail: "operator@korak.example"},
 	}
-	dependencies := app.Dependencies{DB: server.DB, Mailer: server.Mailer, WrapPushSender: server.PushSender.WrapSender}
+	dependencies := app.Dependencies{
+		DB: server.DB, Mailer: server.Mailer, WrapPushSender: server.PushSender.WrapSender,
+		Storage: storage.Directory{Path: filepath.Dir(server.DatabasePath)},
+	}
 	for _, applyOption := range options {
 		applyOption(&config, &dependencies)
 	}

@@ -91,6 +91,10 @@ func (s *Service) RefreshSearchText(ctx context.Context, tx *database.Tx, profil
 	if err != nil {
 		return err
 	}
+	return saveSearchTexts(ctx, tx, events)
+}
+
+func saveSearchTexts(ctx context.Context, tx *database.Tx, events []record) error {
 	for _, event := range events {
 		searchText, err := buildSearchText(ctx, tx, event.content)
 		if err != nil {

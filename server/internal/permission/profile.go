@@ -52,3 +52,17 @@ func RequireProfileManager(ctx context.Context, querier database.Querier, kind a
 	}
 	return err
 }
+
+// RequireSelfOrSchoolAdmin returns a 403 unless memberID is the caller's own membership or the caller administers the school.
+func RequireSelfOrSchoolAdmin(ctx context.Context, querier database.Querier, schoolID, memberID string) error {
+	var isSelf bool
+	err := querier.Get(ctx, &isSelf, `SELECT EXISTS (SELECT 1 FROM school_members WHERE id = ? AND school_id = ? AND user_id = ?)`,
+		memberID, schoolID, auth.GetUserID(ctx))
+	if err != nil {
+		return fmt.Errorf("load access to member %s: %w", memberID, err)
+	}
+	if isSelf {
+		return nil
+	}
+	return RequireProfileManager(ctx, querier, api.ProfileKindSchool, schoolID)
+}

@@ -4,19 +4,12 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"korak/server/api"
 	"korak/server/test/apitest"
 )
-
-func insertTeacherMember(schoolID string, member *apitest.Client) {
-	member.Server.ExecSQL(`
-		INSERT INTO school_members (id, school_id, user_id, email, role, status, created_at)
-		VALUES (?, ?, ?, ?, 'teacher', 'active', 0)`, uuid.NewString(), schoolID, member.User.ID, member.User.Email)
-}
 
 func TestSchoolIsNotFoundAsATeacher(t *testing.T) {
 	t.Parallel()
@@ -28,10 +21,9 @@ func TestSchoolIsNotFoundAsATeacher(t *testing.T) {
 func TestSchoolAndItsMembersTeacherProfileListEachOther(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	member, guest := server.NewUser(), server.NewGuest()
-	school, teacher := server.NewUser().CreateSchool(), member.CreateTeacher()
+	school, guest := server.CreateTeam(), server.NewGuest()
+	teacher := school.AddMember(api.MemberRoleTeacher).CreateTeacher()
 	server.NewUser().CreateTeacher()
-	insertTeacherMember(school.ID, member)
 
 	team := apitest.DecodeBody[api.Profile](guest.Get("/schools/" + school.ID)).Team
 	schools := apitest.DecodeBody[api.Profile](guest.Get("/teachers/" + teacher.ID)).Schools

@@ -39,10 +39,9 @@ func TestManagedProfilesLeaveOutThoseOfOtherUsers(t *testing.T) {
 
 func TestTeacherMemberSeesTheSchoolWithoutEditPermission(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	member := server.NewUser()
+	team := apitest.NewServer(t).CreateTeam()
 
-	insertTeacherMember(server.NewUser().CreateSchool().ID, member)
+	member := team.AddMember(api.MemberRoleTeacher)
 
-	assert.False(t, requireOnlyManagedProfile(t, member).CanEdit)
+	assert.False(t, requireOnlyManagedProfile(t, member.Client).CanEdit)
 }

@@ -9,7 +9,9 @@ import {
 } from '../../theme/icons.generated';
 
 /** Returns the organizer screens that the user may open for `event`. */
-export function useOrganizerActions(event: EventDetail): (Action & {icon: string})[] {
+export function useOrganizerActions(
+  event: Pick<EventDetail, 'id' | 'status' | 'canEdit' | 'canViewAttendees'>,
+): (Action & {icon: string})[] {
   const {t} = useTranslation('events');
   const navigation = useNavigation();
   const {id: eventId, status, canEdit, canViewAttendees} = event;

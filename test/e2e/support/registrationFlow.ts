@@ -1,6 +1,6 @@
 import {expectText, fillField, pressButton, signUp} from './actions';
 
-async function createSchool(page) {
+export async function createSchool(page) {
   await pressButton(page, 'Create a school');
   await fillField(page, 'School name', 'Studio Ritem');
   await pressButton(page, /^Dance styles/);

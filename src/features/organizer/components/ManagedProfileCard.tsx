@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Divider} from 'react-native-paper';
+import type {ManagedProfile} from '../../../api/schema';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {spacing} from '../../../theme/tokens';
+import {ProfileAvatar} from '../../catalog/ProfileAvatar';
+import {useStyleCatalog} from '../../catalog/useStyleCatalog';
+import {useManagedProfile} from '../useManagedProfile';
+import {MenuButton} from './MenuButton';
+
+interface Props {
+  item: ManagedProfile;
+  onOpenMenu: (item: ManagedProfile) => void;
+}
+
+export function ManagedProfileCard({item, onOpenMenu}: Props) {
+  const {profile, canEdit} = item;
+  const {t} = useTranslation('organizer');
+  const {formatStyleNames} = useStyleCatalog();
+  const {summary, openProfile, managerActions} = useManagedProfile(item);
+
+  return (
+    <Card role="group" aria-label={profile.name} style={styles.card}>
+      <View style={styles.heading}>
+        <Touchable role="link" onPress={openProfile} style={styles.link}>
+          <ProfileAvatar profile={profile} size={64} />
+          <View style={styles.text}>
+            <Text variant="header" numberOfLines={2}>
+              {profile.name}
+            </Text>
+            <Text variant="label">{summary}</Text>
+            <Text variant="secondary" numberOfLines={2}>
+              {`${profile.city} · ${formatStyleNames(profile.styles)}`}
+            </Text>
+          </View>
+        </Touchable>
+        <MenuButton itemName={profile.name} onPress={() => onOpenMenu(item)} />
+      </View>
+      <Divider bold />
+      {canEdit ? (
+        <View style={styles.actions}>
+          {managerActions.map(action => (
+            <Button key={action.label} {...action} variant="secondary" isCompact />
+          ))}
+        </View>
+      ) : (
+        <Text variant="secondary">{t('teacherMemberHint')}</Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.lg, padding: spacing.lg},
+  heading: {flexDirection: 'row', alignItems: 'center'},
+  link: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  text: {flex: 1, gap: 2},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+});

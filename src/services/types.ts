@@ -1,5 +1,6 @@
 import type {AxiosRequestConfig} from 'axios';
 import type {ComponentType, Ref} from 'react';
+import type {PushPayload, SocketServerMessage} from '../api/schema';
 
 export type Coordinates = {lat: number; lng: number};
 
@@ -91,6 +92,44 @@ export type DateFieldProps = {
   ref?: Ref<{focus: () => void}>;
 };
 
+export type Unsubscribe = () => void;
+
+/** The server's WebSocket, which carries pushes and live updates. */
+export interface ServerSocket {
+  /** Stays connected, as a guest when `token` is null, until the returned function is called. */
+  connect(token: string | null, onTokenRejected: () => void): Unsubscribe;
+  /** Requests `event_updated` messages for the event, also on later connections. */
+  watchEvent(eventId: string): Unsubscribe;
+  /** Each connection starts with `ready`. Messages sent before it are not repeated. */
+  onMessage(listener: (message: SocketServerMessage) => void): Unsubscribe;
+}
+
+export interface PushGateway {
+  getToken(): Promise<string>;
+  onMessage(listener: (payload: PushPayload) => void): Unsubscribe;
+  /** Reports each tapped notification, including the one that launched the app. */
+  onOpen(listener: (payload: PushPayload) => void): Unsubscribe;
+}
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+
+/** The system's notifications. */
+export interface Notifier {
+  /** Never prompts. */
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  showNotification(payload: PushPayload): Promise<void>;
+  clearNotifications(): Promise<void>;
+  onOpen: PushGateway['onOpen'];
+  /** Absent in a browser, where a page cannot open the settings. */
+  openSettings?: () => Promise<void>;
+}
+
+export interface BackgroundFetch {
+  /** Runs `task` whenever the system allows it, also while the app is closed. */
+  scheduleTask(task: () => Promise<void>): void;
+}
+
 /** All that differs between phone, web and tests. Only an entry point constructs it. */
 export interface Services {
   /** The server's origin, without a trailing slash. */
@@ -105,6 +144,9 @@ export interface Services {
   links: Links;
   photoPicker: PhotoPicker;
   filePicker: FilePicker;
+  socket: ServerSocket;
+  pushGateway: PushGateway;
+  notifier: Notifier;
   DateField: ComponentType<DateFieldProps>;
   /** Makes a browser ask before it closes the page. Returns the function that undoes this. */
   preventUnload?: () => () => void;

@@ -19,6 +19,7 @@ export function createDefaultRoutes(initialUser: User): Routes {
     'GET /new-profiles': buildList(),
     'GET /me/events': buildList(),
     'GET /notifications': {...buildList(), unreadCount: 0},
+    'POST /me/push-tokens': null,
     'POST /events/:id/views': null,
   };
 }

@@ -4,6 +4,8 @@ import {ljubljanaCoordinates} from '../builders';
 import {createFakeApi} from './api';
 import {createFakeConnectivity} from './connectivity';
 import {FakeDateField} from './DateField';
+import {createFakeNotifier, createFakePushGateway} from './notifications';
+import {createFakeSocket} from './socket';
 import {createFakeCache, createFakeTokenStore} from './storage';
 
 /** The device functions are `jest.fn`s, so a test can read their calls and replace their results. */
@@ -48,6 +50,9 @@ export function createFakeServices(api = createFakeApi()) {
         body: {uri: 'file:///classes.ics'},
       }),
     },
+    socket: createFakeSocket(),
+    pushGateway: createFakePushGateway(),
+    notifier: createFakeNotifier(),
     DateField: FakeDateField,
   } satisfies Services;
 }

@@ -1,3 +1,5 @@
+import {createServerSocket} from '../../src/services/serverSocket';
+import {createSocketPushGateway} from '../../src/services/socketPushGateway';
 import type {Services} from '../../src/services/types';
 import {cache} from './cache';
 import {connectivity} from './connectivity';
@@ -5,14 +7,18 @@ import {DateField} from './DateField';
 import {filePicker} from './filePicker';
 import {links} from './links';
 import {location} from './location';
+import {createNotifier} from './notifier';
 import {photoPicker} from './photoPicker';
 import {preventUnload} from './preventUnload';
 import {sharing} from './sharing';
 import {tokenStore} from './tokenStore';
 
 export function createWebServices(): Services {
+  const serverUrl = window.location.origin;
+  const socket = createServerSocket(serverUrl);
+  const notifier = createNotifier();
   return {
-    serverUrl: window.location.origin,
+    serverUrl,
     httpAdapter: 'xhr',
     tokenStore,
     cache,
@@ -23,6 +29,9 @@ export function createWebServices(): Services {
     links,
     photoPicker,
     filePicker,
+    socket,
+    pushGateway: createSocketPushGateway({socket, notifier, cache}),
+    notifier,
     DateField,
     preventUnload,
   };

@@ -1,3 +1,5 @@
+import {createServerSocket} from '../serverSocket';
+import {createSocketPushGateway} from '../socketPushGateway';
 import type {Services} from '../types';
 import {cache} from './cache';
 import {createConnectivity} from './connectivity';
@@ -6,11 +8,14 @@ import {deviceLanguage} from './deviceLanguage';
 import {filePicker} from './filePicker';
 import {links} from './links';
 import {location} from './location';
+import {createNotifier} from './notifier';
 import {photoPicker} from './photoPicker';
 import {sharing} from './sharing';
 import {tokenStore} from './tokenStore';
 
 export function createNativeServices(serverUrl: string): Services {
+  const socket = createServerSocket(serverUrl);
+  const notifier = createNotifier();
   return {
     serverUrl,
     httpAdapter: 'xhr',
@@ -23,6 +28,9 @@ export function createNativeServices(serverUrl: string): Services {
     links,
     photoPicker,
     filePicker,
+    socket,
+    pushGateway: createSocketPushGateway({socket, notifier, cache}),
+    notifier,
     DateField,
   };
 }

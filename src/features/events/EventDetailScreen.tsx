@@ -8,6 +8,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../state/hooks';
+import {useLiveEvent} from '../live/useLiveEvent';
 import {EventDetailLayout} from './components/EventDetailLayout';
 import {EventDetailSkeleton} from './components/EventDetailSkeleton';
 import {selectCachedEventCard} from './selectCachedEventCard';
@@ -26,6 +27,7 @@ export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'
   const errorProps = {error, onRetry: query.refetch, isRetrying: query.isFetching};
 
   useRecordView(eventId);
+  useLiveEvent(eventId);
 
   useEffect(() => {
     if (title) {

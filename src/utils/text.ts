@@ -1,4 +1,16 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const WORD_SEPARATORS = /[^\p{L}\p{N}]+/u;
+// These letters have no Unicode decomposition.
+const FOLDED_LETTERS: Record<string, string> = {đ: 'd', ł: 'l', ø: 'o', ß: 'ss', æ: 'ae', ı: 'i'};
+
 /** Counts Unicode code points after trimming, as the server does. */
 export function countCharacters(text: string): number {
   return [...text.trim()].length;
+}
+
+/** Returns the words of `text` in lower case and without diacritics. */
+export function splitFoldedWords(text: string): string[] {
+  const letters = [...text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase()];
+  const foldedText = letters.map(letter => FOLDED_LETTERS[letter] ?? letter).join('');
+  return foldedText.split(WORD_SEPARATORS).filter(Boolean);
 }

@@ -15,11 +15,6 @@ import (
 // maxEventSpan exceeds the duration of every event, also across a change of offset.
 const maxEventSpan = (event.MaxDurationDays + 1) * localtime.Day
 
-var (
-	minDate = time.Time{}
-	maxDate = time.Date(9999, time.December, 31, 0, 0, 0, 0, time.UTC)
-)
-
 // periodFilter matches events that overlap a range of local dates and end after an instant.
 type periodFilter struct {
 	startDate time.Time
@@ -28,27 +23,8 @@ type periodFilter struct {
 }
 
 func checkPeriodFilter(validator *validation.Validator, params api.SearchEventsParams) periodFilter {
-	filter := periodFilter{
-		startDate: checkDate(validator, "startDate", params.StartDate, minDate),
-		endDate:   checkDate(validator, "endDate", params.EndDate, maxDate),
-		endsAfter: optional.GetOrZero(params.EndsAfter),
-	}
-	if filter.endDate.Before(filter.startDate) {
-		validator.AddError("endDate", api.FieldErrorCodeNotAfterStart, "%s is before startDate %s",
-			localtime.FormatDate(filter.endDate), localtime.FormatDate(filter.startDate))
-	}
-	return filter
-}
-
-func checkDate(validator *validation.Validator, field string, value *string, defaultDate time.Time) time.Time {
-	if value == nil {
-		return defaultDate
-	}
-	date, err := localtime.ParseDate(*value)
-	if err != nil {
-		validator.AddError(field, api.FieldErrorCodeInvalid, "%q is not a calendar date", *value)
-	}
-	return date
+	startDate, endDate := validator.CheckDateRange(params.StartDate, params.EndDate)
+	return periodFilter{startDate: startDate, endDate: endDate, endsAfter: optional.GetOrZero(params.EndsAfter)}
 }
 
 // addConditions also derives a range of start_at, which is what the indexes can seek.

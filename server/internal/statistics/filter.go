@@ -1,10 +1,8 @@
 package statistics
 
 import (
-	"cmp"
 	"time"
 
-	"korak/server/api"
 	"korak/server/internal/localtime"
 	"korak/server/internal/optional"
 	"korak/server/internal/validation"
@@ -19,19 +17,8 @@ type filter struct {
 
 func checkFilter(startDate, endDate, profileID *string) (filter, error) {
 	var validator validation.Validator
-	parseDate := func(field, text string) time.Time {
-		date, err := localtime.ParseDate(text)
-		if err != nil {
-			validator.AddError(field, api.FieldErrorCodeInvalid, "%q is not a calendar date", text)
-		}
-		return date
-	}
 	result := filter{profileID: optional.GetOrZero(profileID)}
-	result.startDate = parseDate("startDate", cmp.Or(optional.GetOrZero(startDate), "0000-01-01"))
-	result.endDate = parseDate("endDate", cmp.Or(optional.GetOrZero(endDate), "9999-12-31"))
-	if result.endDate.Before(result.startDate) {
-		validator.AddError("endDate", api.FieldErrorCodeNotAfterStart, "is before startDate %s", localtime.FormatDate(result.startDate))
-	}
+	result.startDate, result.endDate = validator.CheckDateRange(startDate, endDate)
 	return result, validator.Err()
 }
 

@@ -1,14 +1,7 @@
 import type {Style, StyleFamily} from '../../api/schema';
+import {splitFoldedWords} from '../../utils/text';
 
 export type StyleGroup = {family: StyleFamily; slugs: string[]};
-
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const WORD_SEPARATORS = /[^\p{L}\p{N}]+/u;
-
-function splitFoldedWords(text: string): string[] {
-  const foldedText = text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
-  return foldedText.split(WORD_SEPARATORS).filter(Boolean);
-}
 
 function matchesPrefixes({nameEn, nameSl, slug}: Style, prefixes: string[]): boolean {
   const words = [nameEn, nameSl, slug].flatMap(name => {

@@ -10,7 +10,7 @@ import {getEventPath} from '../events/api';
 type Occurrences = {eventId: string; scope: SeriesScope};
 
 // A failure invalidates too: a 409 means that the event changed, and after a timeout it may have.
-function getAffectedTags({eventId, scope}: Occurrences) {
+export function getAffectedTags({eventId, scope}: Occurrences) {
   return [
     scope === 'this' ? ({type: 'Event', id: eventId} as const) : 'Event',
     'MyEvents',

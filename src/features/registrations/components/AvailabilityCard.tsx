@@ -22,7 +22,7 @@ interface Props {
   event: EventDetail;
 }
 
-function getMeterSegments({roleRequired, counts}: EventDetail): MeterSegment[] {
+export function getMeterSegments({roleRequired, counts}: EventDetail): MeterSegment[] {
   const {confirmedCount, leaderCount, followerCount} = counts;
   if (!roleRequired) {
     return [{value: confirmedCount}];

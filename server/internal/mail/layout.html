@@ -14,9 +14,20 @@
       </tr>
       <tr>
         <td style="padding: 24px; background: #FFFFFF; border-radius: 0 0 16px 16px;">
+          {{- with .Badge}}
+          <p style="margin: 0 0 12px;"><span style="display: inline-block; padding: 4px 10px; background: {{.Tone.FillColor}}; border-radius: 8px; color: {{.Tone.TextColor}}; font-size: 13px; line-height: 18px; font-weight: 700;">{{.Label}}</span></p>
+          {{- end}}
           <h1 style="margin: 0; font-size: 22px; line-height: 28px; font-weight: 800;">{{.Heading}}</h1>
           {{- range .Paragraphs}}
           <p style="margin: 12px 0 0; font-size: 15px; line-height: 22px; white-space: pre-line;">{{.}}</p>
+          {{- end}}
+          {{- with .Facts}}
+          <div style="margin: 20px 0 0; padding: 4px 16px 16px; background: #F2F3F7; border-radius: 14px;">
+            {{- range .}}
+            <p style="margin: 12px 0 0; color: #565E6E; font-size: 13px; line-height: 18px;">{{.Label}}</p>
+            <p style="margin: 0; font-size: 15px; line-height: 22px; font-weight: 700;">{{.Value}}</p>
+            {{- end}}
+          </div>
           {{- end}}
           {{- with .Code}}
           <p style="margin: 20px 0 0; padding: 16px; background: #F2F3F7; border-radius: 14px; font-size: 32px; font-weight: 800; letter-spacing: 8px; text-align: center;">{{.}}</p>

@@ -33,12 +33,26 @@ type Link struct {
 	URL   string
 }
 
+// Badge is a colored label above the heading.
+type Badge struct {
+	Label string
+	Tone  Tone
+}
+
+// Fact is a labelled value, such as an event's venue.
+type Fact struct {
+	Label string
+	Value string
+}
+
 // Content is the plain text that fills the layout. Empty parts are left out.
 type Content struct {
 	Language   api.Language
 	Subject    string
+	Badge      *Badge
 	Heading    string
 	Paragraphs []string
+	Facts      []Fact
 	Code       string
 	Button     *Link
 	Footer     string
@@ -62,12 +76,27 @@ func ComposeMessage(to string, content Content) (Message, error) {
 
 func renderText(content Content) string {
 	blocks := slices.Concat(
-		[]string{content.Heading},
+		[]string{formatHeading(content)},
 		content.Paragraphs,
-		[]string{content.Code, formatLink(content.Button), content.Footer, formatLink(content.FooterLink)},
+		[]string{formatFacts(content.Facts), content.Code, formatLink(content.Button), content.Footer, formatLink(content.FooterLink)},
 	)
 	blocks = slices.DeleteFunc(blocks, func(block string) bool { return block == "" })
 	return strings.Join(blocks, "\n\n") + "\n"
+}
+
+func formatHeading(content Content) string {
+	if content.Badge == nil {
+		return content.Heading
+	}
+	return content.Badge.Label + ": " + content.Heading
+}
+
+func formatFacts(facts []Fact) string {
+	lines := make([]string, len(facts))
+	for index, fact := range facts {
+		lines[index] = fact.Label + ": " + fact.Value
+	}
+	return strings.Join(lines, "\n")
 }
 
 func formatLink(link *Link) string {

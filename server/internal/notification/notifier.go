@@ -18,6 +18,7 @@ type Notifier struct {
 	DB         *database.DB
 	Hub        *realtime.Hub
 	PushSender realtime.PushSender
+	Outbox     *Outbox
 
 	mutex sync.Mutex
 	// lastDeliveryDone is closed when the most recently started delivery ends.

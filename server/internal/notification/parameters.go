@@ -32,6 +32,10 @@ type parameters struct {
 	MemberRole      api.MemberRole   `json:"memberRole,omitzero"`
 }
 
+func (p parameters) isLastMinute() bool {
+	return p.Change != nil && p.Change.IsLastMinute
+}
+
 // loadEventDrafts returns one draft per event, grouped by series and earliest first.
 func loadEventDrafts(ctx context.Context, tx *database.Tx, eventIDs []string) ([]draft, error) {
 	var rows []struct {

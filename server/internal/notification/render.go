@@ -22,18 +22,21 @@ type notificationRow struct {
 	ReadAt     *time.Time
 }
 
+func (r notificationRow) newRenderer(translator translation.Translator) bodyRenderer {
+	return bodyRenderer{Translator: translator, parameters: r.Parameters.Data, createdAt: r.CreatedAt}
+}
+
 func (r notificationRow) renderInboxItem(translator translation.Translator) api.Notification {
-	values := r.Parameters.Data
-	renderer := bodyRenderer{Translator: translator, parameters: values, createdAt: r.CreatedAt}
+	renderer := r.newRenderer(translator)
 	return api.Notification{
 		ID:           r.ID,
 		Sequence:     r.Sequence,
 		Kind:         r.Kind,
 		EventID:      r.EventID,
 		SchoolID:     r.SchoolID,
-		Title:        values.Title,
+		Title:        renderer.Title,
 		Body:         renderer.renderBody(r.Kind),
-		IsLastMinute: values.Change != nil && values.Change.IsLastMinute,
+		IsLastMinute: renderer.isLastMinute(),
 		CreatedAt:    r.CreatedAt,
 		ReadAt:       r.ReadAt,
 	}

@@ -1,0 +1,158 @@
+package notification
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"sync"
+	"time"
+
+	"korak/server/api"
+	"korak/server/internal/database"
+	"korak/server/internal/mail"
+)
+
+const (
+	// A crash repeats at most one batch, because results are stored after each.
+	mailBatchSize = 100
+	// SMTP providers limit the connections of one client, and sign-in codes need their own.
+	maxConcurrentSends = 8
+
+	firstRetryDelay = 10 * time.Second
+	maxRetryDelay   = 5 * time.Minute
+	retryPeriod     = 72 * time.Hour
+)
+
+// queuedMail is a row of mail_outbox with its notification and its recipient's current settings.
+type queuedMail struct {
+	notificationRow
+	OutboxID     int
+	AttemptCount int
+	// UserID is nil for an invitee without an account.
+	UserID   *string
+	Email    string
+	Language api.Language
+	// IsSuppressed is true when the recipient turned e-mail off, or the message no longer applies.
+	IsSuppressed bool
+
+	sendError error
+}
+
+// sendDueMail sends batches until none is due, or until one fails entirely, as when SMTP is down.
+func (o *Outbox) sendDueMail(ctx context.Context) error {
+	for {
+		batch, err := o.loadDueMail(ctx)
+		if err != nil || len(batch) == 0 {
+			return err
+		}
+		o.sendBatch(ctx, batch)
+		// What was sent must be recorded during shutdown too.
+		retryCount, err := o.storeResults(context.WithoutCancel(ctx), batch)
+		if err != nil || retryCount == len(batch) {
+			return err
+		}
+	}
+}
+
+func (o *Outbox) loadDueMail(ctx context.Context) ([]*queuedMail, error) {
+	var batch []*queuedMail
+	// A retried change or promotion could arrive after the cancellation and seem to replace it.
+	err := o.db.Select(ctx, &batch, `
+		SELECT `+notificationColumns+`, outbox.id AS outbox_id, attempt_count, user_id,
+			coalesce(users.email, outbox.email) AS email, coalesce(users.language, outbox.language) AS language,
+			CASE
+				WHEN user_id IS NULL THEN NOT EXISTS (
+					SELECT 1 FROM school_members AS members
+					WHERE members.school_id = notifications.school_id AND members.email = outbox.email)
+				WHEN NOT notify_by_email OR suspended_at IS NOT NULL THEN TRUE
+				ELSE attempt_count > 0 AND kind IN ('event_changed', 'promoted')
+					AND EXISTS (SELECT 1 FROM events WHERE events.id = event_id AND status = 'cancelled')
+			END AS is_suppressed
+		FROM mail_outbox AS outbox
+		JOIN notifications ON sequence = notification_sequence
+		LEFT JOIN users ON users.id = user_id
+		WHERE next_attempt_at <= ?
+		ORDER BY next_attempt_at, outbox.id LIMIT ?`,
+		o.db.Now(), mailBatchSize)
+	if err != nil {
+		return nil, fmt.Errorf("load due mail: %w", err)
+	}
+	return batch, nil
+}
+
+// sendBatch sets each sendError. Addresses are served concurrently, each in the order of the batch.
+func (o *Outbox) sendBatch(ctx context.Context, batch []*queuedMail) {
+	batchByEmail := map[string][]*queuedMail{}
+	for _, queued := range batch {
+		batchByEmail[queued.Email] = append(batchByEmail[queued.Email], queued)
+	}
+	var senders sync.WaitGroup
+	semaphore := make(chan struct{}, maxConcurrentSends)
+	for _, recipientBatch := range batchByEmail {
+		semaphore <- struct{}{}
+		senders.Go(func() {
+			defer func() { <-semaphore }()
+			for _, queued := range recipientBatch {
+				queued.sendError = o.sendMail(ctx, queued)
+			}
+		})
+	}
+	senders.Wait()
+}
+
+func (o *Outbox) sendMail(ctx context.Context, queued *queuedMail) error {
+	if queued.IsSuppressed {
+		return nil
+	}
+	if err := ctx.Err(); err != nil {
+		return err
+	}
+	message, err := o.composer.composeMessage(queued)
+	if err != nil {
+		return err
+	}
+	return o.mailer.Send(ctx, message)
+}
+
+// storeResults deletes the rows that are finished and reschedules the others.
+func (o *Outbox) storeResults(ctx context.Context, batch []*queuedMail) (retryCount int, err error) {
+	var lastSendError error
+	err = o.db.Write(ctx, func(tx *database.Tx) error {
+		var finishedIDs []int
+		for _, queued := range batch {
+			switch {
+			case queued.sendError == nil:
+				finishedIDs = append(finishedIDs, queued.OutboxID)
+			case errors.Is(queued.sendError, context.Canceled):
+				// Shutdown came first. The row stays due for the next process.
+			case errors.Is(queued.sendError, mail.ErrRecipientRejected), tx.Now().Sub(queued.CreatedAt) > retryPeriod:
+				slog.Warn("dropped undeliverable mail", "sequence", queued.Sequence, "error", queued.sendError)
+				finishedIDs = append(finishedIDs, queued.OutboxID)
+			default:
+				retryCount, lastSendError = retryCount+1, queued.sendError
+				err := tx.Exec(ctx, `UPDATE mail_outbox SET attempt_count = attempt_count + 1, next_attempt_at = ? WHERE id = ?`,
+					tx.Now().Add(getRetryDelay(queued.AttemptCount)), queued.OutboxID)
+				if err != nil {
+					return err
+				}
+			}
+		}
+		return tx.Exec(ctx, `DELETE FROM mail_outbox WHERE id IN (SELECT value FROM json_each(?))`, database.BindList(finishedIDs))
+	})
+	if err != nil {
+		return 0, fmt.Errorf("store results of %d messages: %w", len(batch), err)
+	}
+	if retryCount > 0 {
+		slog.Warn("rescheduled mail", "count", retryCount, "error", lastSendError)
+	}
+	return retryCount, nil
+}
+
+func getRetryDelay(previousAttemptCount int) time.Duration {
+	delay := firstRetryDelay
+	for range previousAttemptCount {
+		delay = min(2*delay, maxRetryDelay)
+	}
+	return delay
+}

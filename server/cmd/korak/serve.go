@@ -35,7 +35,7 @@ func serveApplication(ctx context.Context, settings settings, listener net.Liste
 	}
 	defer func() { err = errors.Join(err, db.Close()) }()
 
-	application, err := app.New(settings.config, app.Dependencies{DB: db, Mailer: settings.mailer})
+	application, err := app.New(settings.config, app.Dependencies{DB: db, Mailer: settings.mailer, Storage: settings.storage})
 	if err != nil {
 		return err
 	}

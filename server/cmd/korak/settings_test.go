@@ -12,6 +12,7 @@ import (
 	"korak/server/api"
 	"korak/server/internal/app"
 	"korak/server/internal/mail"
+	"korak/server/internal/storage"
 )
 
 const signingKey = "signing-key-for-tests-of-32-bytes"
@@ -64,11 +65,13 @@ func TestSettingsComeFromVariablesAndDefaults(t *testing.T) {
 		address:       "127.0.0.1:8080",
 		dataDirectory: environment["KORAK_DATA_DIRECTORY"],
 		config: app.Config{
-			PublicURL:    "https://korak.example",
-			SigningKey:   signingKey,
-			WebDirectory: environment["KORAK_WEB_DIRECTORY"],
-			Operator:     api.Operator{Name: "Društvo Korak", ContactEmail: "info@korak.example"},
+			PublicURL:       "https://korak.example",
+			SigningKey:      signingKey,
+			WebDirectory:    environment["KORAK_WEB_DIRECTORY"],
+			BackupDirectory: filepath.Join(environment["KORAK_DATA_DIRECTORY"], "backups"),
+			Operator:        api.Operator{Name: "Društvo Korak", ContactEmail: "info@korak.example"},
 		},
+		storage: storage.Directory{Path: environment["KORAK_DATA_DIRECTORY"]},
 		mailer: mail.SMTPMailer{
 			Host: "smtp.korak.example", Port: 587, Encryption: mail.EncryptionSTARTTLS,
 			Username: "korak", Password: "smtp-password", From: "Korak <hello@korak.example>",

@@ -7,8 +7,10 @@ import (
 	"path/filepath"
 )
 
-// TemporaryPattern matches the files that a killed process may leave beside a destination.
-const TemporaryPattern = ".korak-*.partial"
+// BuildTemporaryPattern matches the files that a killed process may leave instead of fileName.
+func BuildTemporaryPattern(fileName string) string {
+	return "." + fileName + ".*.partial"
+}
 
 // Write passes an empty temporary file to fill, and renames it to path once it is on disk.
 // The file and any missing directories are accessible to their owner only.
@@ -17,7 +19,7 @@ func Write(path string, fill func(file *os.File) error) error {
 	if err := os.MkdirAll(directory, 0o700); err != nil {
 		return err
 	}
-	file, err := os.CreateTemp(directory, TemporaryPattern)
+	file, err := os.CreateTemp(directory, BuildTemporaryPattern(filepath.Base(path)))
 	if err != nil {
 		return err
 	}

@@ -50,7 +50,7 @@ func CreateDailyBackup(ctx context.Context, db *database.DB, directory string) e
 	if err := db.Get(ctx, &databasePath, `SELECT file FROM pragma_database_list WHERE name = 'main'`); err != nil {
 		return fmt.Errorf("find database path: %w", err)
 	}
-	if err := removeOldestFiles(directory, atomicfile.TemporaryPattern, 0); err != nil {
+	if err := removeOldestFiles(directory, atomicfile.BuildTemporaryPattern(dailyNamePattern), 0); err != nil {
 		return err
 	}
 	err := CopyDatabase(ctx, databasePath, filepath.Join(directory, db.Now().Format(dailyNameLayout)))

@@ -10,12 +10,16 @@ import (
 	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
+	"github.com/aws/aws-sdk-go-v2/aws/retry"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 )
 
-// operationTimeout includes the SDK's retries.
-const operationTimeout = 10 * time.Second
+// A user waits for most operations, so both are far below the SDK's defaults.
+const (
+	operationTimeout = 10 * time.Second
+	maxRetryDelay    = 250 * time.Millisecond
+)
 
 // S3Config locates a bucket.
 type S3Config struct {
@@ -37,7 +41,8 @@ type S3 struct {
 // instance metadata service.
 func NewS3(config S3Config) *S3 {
 	options := s3.Options{
-		Region: config.Region,
+		Region:  config.Region,
+		Retryer: retry.AddWithMaxBackoffDelay(retry.NewStandard(), maxRetryDelay),
 		Credentials: aws.CredentialsProviderFunc(func(context.Context) (aws.Credentials, error) {
 			return aws.Credentials{AccessKeyID: config.AccessKeyID, SecretAccessKey: config.SecretAccessKey}, nil
 		}),

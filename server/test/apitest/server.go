@@ -68,6 +68,14 @@ var getMigratedDatabase = sync.OnceValues(func() ([]byte, error) {
 // NewServer starts an application with an empty database.
 func NewServer(t testing.TB, options ...ServerOption) *Server {
 	t.Helper()
+	content, err := getMigratedDatabase()
+	require.NoError(t, err)
+	return NewServerFromDatabase(t, content, options...)
+}
+
+// NewServerFromDatabase starts an application whose database file has this content.
+func NewServerFromDatabase(t testing.TB, content []byte, options ...ServerOption) *Server {
+	t.Helper()
 	server := &Server{
 		T:            t,
 		Clock:        fake.NewClock(StartTime),
@@ -75,9 +83,8 @@ func NewServer(t testing.TB, options ...ServerOption) *Server {
 		PushSender:   &fake.PushSender{},
 		DatabasePath: filepath.Join(t.TempDir(), "korak.db"),
 	}
-	content, err := getMigratedDatabase()
-	require.NoError(t, err)
 	require.NoError(t, os.WriteFile(server.DatabasePath, content, 0o600))
+	var err error
 	server.DB, err = database.Open(t.Context(), server.DatabasePath, server.Clock)
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, server.DB.Close()) })

@@ -6,6 +6,7 @@ import (
 	"korak/server/internal/database"
 	"korak/server/internal/event"
 	"korak/server/internal/mail"
+	"korak/server/internal/photo"
 	"korak/server/internal/realtime"
 	"korak/server/internal/registration"
 )
@@ -18,4 +19,5 @@ type Handler struct {
 	Hub           *realtime.Hub
 	Events        *event.Service
 	Registrations *registration.Service
+	Photos        *photo.Service
 }

@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {baseApi} from './api/baseApi';
 import {currentUserApi} from './api/currentUserApi';
+import {createOfflineMiddleware} from './features/offline/offlineMiddleware';
 import type {Services} from './services/types';
 import {restoreLanguage} from './state/language';
 import {rootReducer} from './state/rootReducer';
@@ -19,7 +20,7 @@ export function createStore(services: Services, session?: SessionState) {
         thunk: {extraArgument: services},
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createSessionMiddleware(services), baseApi.middleware),
+      }).concat(createSessionMiddleware(services), createOfflineMiddleware(), baseApi.middleware),
   });
 }
 

@@ -6,14 +6,14 @@ import {renderWithProviders} from '../../test/renderWithProviders';
 import {baseApi} from '../api/baseApi';
 import {sessionEnded} from './sessionSlice';
 
-const {useGetEventQuery} = baseApi.injectEndpoints({
+const {useGetFollowStateQuery} = baseApi.injectEndpoints({
   endpoints: build => ({
-    getEvent: build.query({query: () => ({url: '/events/1'}), providesTags: ['Event']}),
+    getFollowState: build.query({query: () => ({url: '/events/1'}), providesTags: ['Event']}),
   }),
 });
 
 function FollowState() {
-  const {data} = useGetEventQuery();
+  const {data} = useGetFollowStateQuery();
   return data && <Text>{data.isFollowed ? 'Following' : 'Follow'}</Text>;
 }
 

@@ -68,7 +68,8 @@ export default {
   },
   state: {
     timeout: 'No answer yet',
-    offlineMessage: "This will load as soon as you're connected again.",
+    offlineMessage:
+      "This isn't saved on your device. It will load as soon as you're connected again.",
     notFound: 'Not found',
     forbidden: 'No access',
     forbiddenMessage: "You don't have permission to see this.",

@@ -1,1 +1,4 @@
-export default {};
+export default {
+  savedToday: 'Saved at {{time}}',
+  savedEarlier: 'Saved {{date}} at {{time}}',
+};

@@ -76,7 +76,7 @@ export default {
   },
   state: {
     timeout: 'Odgovora še ni',
-    offlineMessage: 'Vsebina se naloži, ko bo povezava spet na voljo.',
+    offlineMessage: 'Ta vsebina ni shranjena v napravi. Naloži se, ko bo povezava spet na voljo.',
     notFound: 'Ni najdeno',
     forbidden: 'Ni dostopa',
     forbiddenMessage: 'Za ogled nimaš dovoljenja.',

@@ -1,1 +1,4 @@
-export default {};
+export default {
+  savedToday: 'Shranjeno ob {{time}}',
+  savedEarlier: 'Shranjeno {{date}} ob {{time}}',
+};

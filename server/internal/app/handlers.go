@@ -57,7 +57,7 @@ func (a *App) buildHandlers() handlers {
 	return handlers{
 		accountHandler: &account.Handler{
 			DB: db, Signer: a.signer, Mailer: a.dependencies.Mailer, Hub: a.hub,
-			Events: a.events, Registrations: a.registrations,
+			Events: a.events, Registrations: a.registrations, Photos: a.photos,
 		},
 		catalogHandler:      &catalog.Handler{},
 		eventHandler:        &event.Handler{DB: db, Events: a.events},

@@ -32,9 +32,6 @@ export default {
     message: 'Its events and notifications are hidden from you.',
   },
   blocked: {
-    title: 'Blocked profiles',
-    explanation:
-      "You don't see events or notifications from these profiles, except for events you're registered for.",
     emptyTitle: "You haven't blocked anyone",
     emptyDescription: 'To block a school or teacher, open the menu at the top of their page.',
     signIn: 'Sign in to see who you blocked',

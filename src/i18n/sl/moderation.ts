@@ -32,9 +32,6 @@ export default {
     message: 'Njegovih dogodkov in obvestil ne vidiš.',
   },
   blocked: {
-    title: 'Blokirani profili',
-    explanation:
-      'Dogodkov in obvestil teh profilov ne vidiš, razen za dogodke, kjer imaš rezervacijo.',
     emptyTitle: 'Nimaš blokiranih profilov',
     emptyDescription: 'Šolo ali učitelja blokiraš v meniju na vrhu profila.',
     signIn: 'Prijavi se za ogled blokiranih profilov',

@@ -9,6 +9,7 @@ import {
 } from '../../../theme/icons.generated';
 import {useCancelEvent} from '../../eventEditor/actions/useCancelEvent';
 import {useCopyEvent} from '../../eventEditor/actions/useCopyEvent';
+import {useReport} from '../../moderation/useReport';
 import {useEventLinks} from '../useEventLinks';
 import {useOrganizerActions} from '../useOrganizerActions';
 
@@ -23,6 +24,7 @@ export function EventMenu({event, ...sheetProps}: Props) {
   const {addToCalendar, showOnMap} = useEventLinks(event, event);
   const {copyEvent} = useCopyEvent();
   const {cancelEvent, cancelSheet} = useCancelEvent();
+  const {reportAction, reportSheet} = useReport({type: 'event', id: event.id, name: event.title});
   const actions: SheetAction[] = [...useOrganizerActions(event)];
 
   if (event.canManageHost) {
@@ -46,11 +48,15 @@ export function EventMenu({event, ...sheetProps}: Props) {
       onPress: () => cancelEvent(event),
     });
   }
+  if (!event.canManageHost) {
+    actions.push(reportAction);
+  }
 
   return (
     <>
       <ActionSheet {...sheetProps} title={event.title} actions={actions} />
       {cancelSheet}
+      {reportSheet}
     </>
   );
 }

@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
+import {ListGroup} from '../../../components/ListGroup';
+import {ListRow} from '../../../components/ListRow';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
+import {mdiAlertCircleOutline, mdiEmailOutline} from '../../../theme/icons.generated';
+import {radius} from '../../../theme/tokens';
+import {useExternalLinks} from '../../events/useExternalLinks';
+import {useGetOperatorQuery} from '../api';
+
+export function OperatorContact() {
+  const {t} = useTranslation('legal');
+
+  return (
+    <>
+      <SectionHeader variant="overline" title={t('operator.title')} />
+      <OperatorRow />
+    </>
+  );
+}
+
+function OperatorRow() {
+  const {t} = useTranslation(['legal', 'common']);
+  const {openUrl} = useExternalLinks();
+  const {data: operator, isError, refetch} = useGetOperatorQuery();
+
+  if (operator) {
+    return (
+      <ListGroup>
+        <ListRow
+          role="link"
+          icon={mdiEmailOutline}
+          title={operator.name}
+          subtitle={operator.contactEmail}
+          hasChevron
+          onPress={() => openUrl(`mailto:${operator.contactEmail}`)}
+        />
+      </ListGroup>
+    );
+  }
+  if (isError) {
+    return (
+      <Banner
+        tone="warning"
+        icon={mdiAlertCircleOutline}
+        message={t('operator.failed')}
+        action={{label: t('common:retry'), onPress: refetch}}
+      />
+    );
+  }
+  return (
+    <SkeletonGroup>
+      <Skeleton height={64} borderRadius={radius.card} />
+    </SkeletonGroup>
+  );
+}

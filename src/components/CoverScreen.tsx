@@ -1,6 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
-import {ScrollView, StatusBar, StyleSheet, View, type ScrollViewProps} from 'react-native';
+import {
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type ScrollViewProps,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {radius, sizes, spacing, type ContentWidth} from '../theme/tokens';
@@ -13,11 +20,14 @@ import {ContentWidthContext} from './useContentStyle';
 
 const PHONE_COVER_HEIGHT = 220;
 const DESKTOP_COVER_HEIGHT = 248;
+const SHORT_COVER_HEIGHT = 148;
 const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
   /** Omit it while loading to show a skeleton. */
   cover?: ArtworkSource;
+  /** Lowers the cover on a phone, for content that starts with its own picture. */
+  hasShortCover?: boolean;
   /** Shown in the header once the cover has scrolled away. */
   title: string;
   onBack: () => void;
@@ -26,14 +36,18 @@ interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
   /** An ActionBar. */
   footer?: ReactNode;
   width?: ContentWidth;
+  /** Called on each scroll event within one screen of the end. */
+  onEndReached?: () => void;
   children: ReactNode;
 }
 
 export function CoverScreen({
   cover,
+  hasShortCover = false,
   footer,
   width = 'regular',
   refreshControl,
+  onEndReached,
   children,
   ...headerProps
 }: Props) {
@@ -41,10 +55,18 @@ export function CoverScreen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isCoverVisible, setIsCoverVisible] = useState(true);
-  const coverHeight = useIsDesktop() ? DESKTOP_COVER_HEIGHT : PHONE_COVER_HEIGHT;
+  const phoneCoverHeight = hasShortCover ? SHORT_COVER_HEIGHT + insets.top : PHONE_COVER_HEIGHT;
+  const coverHeight = useIsDesktop() ? DESKTOP_COVER_HEIGHT : phoneCoverHeight;
   const coverEndOffset = coverHeight - radius.sheet - HEADER_HEIGHT - insets.top;
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
   const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
+
+  function trackScroll({contentOffset, contentSize, layoutMeasurement}: NativeScrollEvent) {
+    setIsCoverVisible(contentOffset.y < coverEndOffset);
+    if (contentOffset.y + 2 * layoutMeasurement.height >= contentSize.height) {
+      onEndReached?.();
+    }
+  }
 
   return (
     <ContentWidthContext value={width}>
@@ -54,7 +76,7 @@ export function CoverScreen({
         <ScrollView
           refreshControl={refreshControl}
           scrollEventThrottle={16}
-          onScroll={event => setIsCoverVisible(event.nativeEvent.contentOffset.y < coverEndOffset)}
+          onScroll={event => trackScroll(event.nativeEvent)}
         >
           {cover ? (
             <CoverArtwork {...cover} height={coverHeight} />

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
+import type {EventCard} from '../../api/schema';
 import {CoverScreen} from '../../components/CoverScreen';
 import {QueryErrorState} from '../../components/QueryErrorState';
 import {Screen} from '../../components/Screen';
@@ -8,10 +9,10 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../state/hooks';
+import {selectCachedCard} from '../follows/selectCachedCard';
 import {useLiveEvent} from '../live/useLiveEvent';
 import {EventDetailLayout} from './components/EventDetailLayout';
 import {EventDetailSkeleton} from './components/EventDetailSkeleton';
-import {selectCachedEventCard} from './selectCachedEventCard';
 import {useEventDetail} from './useEventDetail';
 import {useRecordView} from './useRecordView';
 import {useRefreshControl} from './useRefreshControl';
@@ -22,7 +23,7 @@ export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'
   const query = useEventDetail(eventId);
   const refreshControl = useRefreshControl(query);
   const {currentData: detail, error} = query;
-  const event = useAppSelector(state => detail ?? selectCachedEventCard(state, eventId));
+  const event = useAppSelector(state => detail ?? selectCachedCard<EventCard>(state, eventId));
   const title = event?.title;
   const errorProps = {error, onRetry: query.refetch, isRetrying: query.isFetching};
 

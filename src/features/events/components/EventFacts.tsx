@@ -1,7 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {EventCard, EventDetail} from '../../../api/schema';
-import {Button} from '../../../components/Button';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {useFormatters} from '../../../i18n/formatters';
@@ -9,32 +7,19 @@ import {
   mdiCalendarBlankOutline,
   mdiMapMarkerOutline,
   mdiTagOutline,
-  mdiWeb,
 } from '../../../theme/icons.generated';
 import {isMultiDayEvent} from '../../../utils/wallClock';
 import {useIsPriceBesideAction} from '../pricePlacement';
 import {useEventLinks} from '../useEventLinks';
-import {useExternalLinks} from '../useExternalLinks';
+import {RowLink} from './RowLink';
+import {WebsiteRow} from './WebsiteRow';
 
 const MIN_SHOWN_DISTANCE_KM = 0.1;
-// `URL` would throw on a host that the server accepts and a browser does not.
-const HOST_PATTERN = /^https?:\/\/(?:www\.)?([^/?#]+)/i;
-
-interface RowLinkProps {
-  label: string;
-  'aria-label': string;
-  onPress?: () => void;
-}
-
-function RowLink({onPress, ...labels}: RowLinkProps) {
-  return onPress && <Button {...labels} variant="link" onPress={onPress} style={styles.link} />;
-}
 
 export function EventFacts({event, detail}: {event: EventCard; detail?: EventDetail}) {
   const {t} = useTranslation(['events', 'common']);
   const formatters = useFormatters();
   const {addToCalendar, showOnMap} = useEventLinks(event, detail);
-  const {openUrl} = useExternalLinks();
   const {startAt, endAt, priceText, distanceKm = 0} = event;
   const isPriceBesideAction = useIsPriceBesideAction(priceText);
   const websiteUrl = detail?.websiteUrl;
@@ -73,24 +58,7 @@ export function EventFacts({event, detail}: {event: EventCard; detail?: EventDet
       {priceText !== '' && !isPriceBesideAction && (
         <ListRow icon={mdiTagOutline} title={t('price')} subtitle={priceText} />
       )}
-      {websiteUrl ? (
-        <ListRow
-          icon={mdiWeb}
-          title={t('website')}
-          subtitle={HOST_PATTERN.exec(websiteUrl)?.[1]}
-          trailing={
-            <RowLink
-              label={t('open')}
-              aria-label={t('openWebsite')}
-              onPress={() => openUrl(websiteUrl)}
-            />
-          }
-        />
-      ) : null}
+      {websiteUrl ? <WebsiteRow url={websiteUrl} /> : null}
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {justifyContent: 'flex-end', maxWidth: '35%'},
-});

@@ -1,37 +1,15 @@
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {EventCard, EventDetail} from '../../../api/schema';
-import {IconButton} from '../../../components/IconButton';
-import {mdiDotsHorizontal, mdiExportVariant} from '../../../theme/icons.generated';
 import {useEventLinks} from '../useEventLinks';
+import {CoverActions} from './CoverActions';
 import {EventMenu} from './EventMenu';
 
 export function EventHeaderActions({event, detail}: {event: EventCard; detail?: EventDetail}) {
-  const {t} = useTranslation(['events', 'common']);
   const {shareEvent} = useEventLinks(event, detail);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
-    <>
-      {shareEvent && (
-        <IconButton
-          variant="floating"
-          icon={mdiExportVariant}
-          label={t('common:share')}
-          onPress={shareEvent}
-        />
-      )}
-      <IconButton
-        variant="floating"
-        icon={mdiDotsHorizontal}
-        label={t('moreActions')}
-        aria-expanded={isMenuOpen}
-        isDimmed={!detail}
-        onPress={() => setIsMenuOpen(detail !== undefined)}
-      />
-      {detail && (
-        <EventMenu event={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
-      )}
-    </>
+    <CoverActions
+      onShare={shareEvent}
+      renderMenu={detail && (sheetProps => <EventMenu {...sheetProps} event={detail} />)}
+    />
   );
 }

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {getErrorMessage} from '../../../api/errorMessages';
 import {Banner} from '../../../components/Banner';
 import {Spinner} from '../../../components/Spinner';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {mdiAlertCircleOutline} from '../../../theme/icons.generated';
 import {spacing} from '../../../theme/tokens';
 import type {RefreshableQuery} from '../useRefreshControl';
@@ -16,14 +17,23 @@ export interface PagedQuery extends RefreshableQuery {
   fetchNextPage: () => unknown;
 }
 
+/** After a failure it does nothing, so that only Retry repeats the request. */
+export function loadNextPage(query: PagedQuery) {
+  if (query.hasNextPage && !query.isFetching && !query.error) {
+    query.fetchNextPage();
+  }
+}
+
 /** Ends a list that already shows items with a spinner, or with the failure and Retry. */
 export function PageFooter({query}: {query: PagedQuery}) {
   const {t} = useTranslation();
+  const isOnline = useIsOnline();
 
   if (query.isFetching) {
     return query.hasNextPage ? <Spinner style={styles.spinner} /> : null;
   }
-  if (!query.error) {
+  // The Offline bar already explains why a complete list was not refreshed.
+  if (!query.error || (!isOnline && !query.hasNextPage)) {
     return null;
   }
   return (

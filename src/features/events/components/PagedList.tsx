@@ -1,10 +1,10 @@
 import type {ReactElement, Ref} from 'react';
 import {FlatList, Keyboard, StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
-import {QueryErrorState} from '../../../components/QueryErrorState';
 import {useContentStyle} from '../../../components/useContentStyle';
 import {spacing} from '../../../theme/tokens';
 import {useRefreshControl} from '../useRefreshControl';
-import {PageFooter, type PagedQuery} from './PageFooter';
+import {ListPlaceholder} from './ListPlaceholder';
+import {loadNextPage, PageFooter, type PagedQuery} from './PageFooter';
 
 type Pages<Item> = {pages: {items: Item[]}[]};
 
@@ -37,28 +37,11 @@ export function getVisiblePages<Item>({
 
 /** A virtualized list with paging, pull to refresh, and its loading, failed and empty states. */
 export function PagedList<Item, Row extends {key: string}>(props: Props<Item, Row>) {
-  const {query, rows, renderRow} = props;
-  const {error, isFetching} = query;
+  const {query, rows, renderRow, emptyState, skeleton} = props;
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(query, props.onRefresh);
-  const hasResults = getVisiblePages(props) !== undefined;
-  const isStale = hasResults && !query.currentData;
-
-  function loadNextPage() {
-    if (query.hasNextPage && !isFetching && !error) {
-      query.fetchNextPage();
-    }
-  }
-
-  function renderEmptyList() {
-    if (hasResults) {
-      return props.emptyState;
-    }
-    if (error && !isFetching) {
-      return <QueryErrorState error={error} onRetry={() => query.refetch()} />;
-    }
-    return props.skeleton;
-  }
+  const hasResponse = getVisiblePages(props) !== undefined;
+  const isStale = hasResponse && !query.currentData;
 
   return (
     <FlatList
@@ -67,9 +50,16 @@ export function PagedList<Item, Row extends {key: string}>(props: Props<Item, Ro
       data={rows}
       renderItem={({item}) => renderRow(item)}
       ListHeaderComponent={props.header}
-      ListEmptyComponent={renderEmptyList()}
+      ListEmptyComponent={
+        <ListPlaceholder
+          query={query}
+          hasResponse={hasResponse}
+          emptyState={emptyState}
+          skeleton={skeleton}
+        />
+      }
       ListFooterComponent={rows.length > 0 ? <PageFooter query={query} /> : undefined}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"

@@ -1,0 +1,39 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../../components/IconButton';
+import {mdiDotsHorizontal, mdiExportVariant} from '../../../theme/icons.generated';
+
+interface Props {
+  /** Omit it to hide the share button. */
+  onShare?: () => void;
+  /** Omit it while loading to dim the menu button. */
+  renderMenu?: (sheetProps: {isOpen: boolean; onClose: () => void}) => ReactNode;
+}
+
+/** The share and menu buttons over the cover of a detail screen. */
+export function CoverActions({onShare, renderMenu}: Props) {
+  const {t} = useTranslation(['events', 'common']);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <>
+      {onShare && (
+        <IconButton
+          variant="floating"
+          icon={mdiExportVariant}
+          label={t('common:share')}
+          onPress={onShare}
+        />
+      )}
+      <IconButton
+        variant="floating"
+        icon={mdiDotsHorizontal}
+        label={t('moreActions')}
+        aria-expanded={isMenuOpen}
+        isDimmed={!renderMenu}
+        onPress={() => setIsMenuOpen(renderMenu !== undefined)}
+      />
+      {renderMenu?.({isOpen: isMenuOpen, onClose: () => setIsMenuOpen(false)})}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import {StyleSheet} from 'react-native';
+import {Button} from '../../../components/Button';
+
+interface Props {
+  label: string;
+  'aria-label': string;
+  onPress?: () => void;
+}
+
+/** The `trailing` link of a ListRow. Without `onPress` it renders nothing. */
+export function RowLink({onPress, ...labels}: Props) {
+  return onPress && <Button {...labels} variant="link" onPress={onPress} style={styles.link} />;
+}
+
+const styles = StyleSheet.create({
+  link: {justifyContent: 'flex-end', maxWidth: '35%'},
+});

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../../components/ListRow';
+import {mdiWeb} from '../../../theme/icons.generated';
+import {useExternalLinks} from '../useExternalLinks';
+import {RowLink} from './RowLink';
+
+// `URL` would throw on a host that the server accepts and a browser does not.
+const HOST_PATTERN = /^https?:\/\/(?:www\.)?([^/?#]+)/i;
+
+export function WebsiteRow({url}: {url: string}) {
+  const {t} = useTranslation('events');
+  const {openUrl} = useExternalLinks();
+
+  return (
+    <ListRow
+      icon={mdiWeb}
+      title={t('website')}
+      subtitle={HOST_PATTERN.exec(url)?.[1]}
+      trailing={
+        <RowLink label={t('open')} aria-label={t('openWebsite')} onPress={() => openUrl(url)} />
+      }
+    />
+  );
+}

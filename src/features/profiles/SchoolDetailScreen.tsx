@@ -1,4 +1,6 @@
-// PLACEHOLDER: not built yet.
-export function SchoolDetailScreen() {
-  return null;
+import type {ScreenProps} from '../../navigation/routes';
+import {ProfileDetail} from './ProfileDetail';
+
+export function SchoolDetailScreen({route}: ScreenProps<'SchoolDetail'>) {
+  return <ProfileDetail kind="school" id={route.params.profileId} />;
 }

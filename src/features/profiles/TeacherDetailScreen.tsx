@@ -1,4 +1,6 @@
-// PLACEHOLDER: not built yet.
-export function TeacherDetailScreen() {
-  return null;
+import type {ScreenProps} from '../../navigation/routes';
+import {ProfileDetail} from './ProfileDetail';
+
+export function TeacherDetailScreen({route}: ScreenProps<'TeacherDetail'>) {
+  return <ProfileDetail kind="teacher" id={route.params.profileId} />;
 }

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Profile} from '../../../api/schema';
+import {ListGroup} from '../../../components/ListGroup';
+import {ListRow} from '../../../components/ListRow';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {mdiMapMarkerOutline} from '../../../theme/icons.generated';
+import {spacing} from '../../../theme/tokens';
+import {useIsDesktop} from '../../../theme/useIsDesktop';
+import {ExpandableText} from '../../events/components/ExpandableText';
+import {RowLink} from '../../events/components/RowLink';
+import {WebsiteRow} from '../../events/components/WebsiteRow';
+import {formatVenue} from '../../events/formatVenue';
+import {useExternalLinks} from '../../events/useExternalLinks';
+import {RelatedProfiles} from './RelatedProfiles';
+
+function AddressRow({profile}: {profile: Profile}) {
+  const {t} = useTranslation('events');
+  const {openMap} = useExternalLinks();
+  const {name, address, city, lat, lng, hasPin} = profile;
+  // Without a pin the coordinates are the city's, so the map searches for the address near them.
+  const query = hasPin ? undefined : formatVenue(address, city);
+
+  return (
+    <ListRow
+      icon={mdiMapMarkerOutline}
+      title={address || city}
+      subtitle={address && city}
+      trailing={
+        <RowLink
+          label={t('map')}
+          aria-label={t('showOnMap')}
+          onPress={() => openMap({lat, lng, label: name, query})}
+        />
+      }
+    />
+  );
+}
+
+/** The bio, the address and website, and the team of a school or the schools of a teacher. */
+export function ProfileAbout({profile}: {profile: Profile}) {
+  const {t} = useTranslation('events');
+  const isDesktop = useIsDesktop();
+  const {bio, websiteUrl = ''} = profile;
+  const hasAddress = profile.address !== '' || profile.hasPin;
+
+  return (
+    <>
+      {bio !== '' && (
+        <View style={styles.bio}>
+          {isDesktop && <SectionHeader title={t('about')} />}
+          <ExpandableText text={bio} />
+        </View>
+      )}
+      {(hasAddress || websiteUrl !== '') && (
+        <ListGroup>
+          {hasAddress && <AddressRow profile={profile} />}
+          {websiteUrl !== '' && <WebsiteRow url={websiteUrl} />}
+        </ListGroup>
+      )}
+      <RelatedProfiles profile={profile} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bio: {gap: spacing.sm},
+});

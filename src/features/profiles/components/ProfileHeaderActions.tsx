@@ -1,0 +1,16 @@
+import type {Profile, ProfileCard} from '../../../api/schema';
+import {CoverActions} from '../../events/components/CoverActions';
+import {useExternalLinks} from '../../events/useExternalLinks';
+import {getProfileUrl} from '../api';
+import {ProfileMenu} from './ProfileMenu';
+
+export function ProfileHeaderActions({profile, detail}: {profile: ProfileCard; detail?: Profile}) {
+  const {sharePublicLink} = useExternalLinks();
+
+  return (
+    <CoverActions
+      onShare={() => sharePublicLink(profile.name, getProfileUrl(profile))}
+      renderMenu={detail && (sheetProps => <ProfileMenu {...sheetProps} profile={detail} />)}
+    />
+  );
+}

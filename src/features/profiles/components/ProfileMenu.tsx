@@ -1,0 +1,26 @@
+import type {Profile} from '../../../api/schema';
+import {ActionSheet} from '../../../components/ActionSheet';
+import {useProfileModeration} from '../../moderation/useProfileModeration';
+import {useProfileTools} from '../useProfileTools';
+
+interface Props {
+  profile: Profile;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ProfileMenu({profile, ...sheetProps}: Props) {
+  const toolActions = useProfileTools(profile);
+  const {actions: moderationActions, reportSheet} = useProfileModeration(profile);
+
+  return (
+    <>
+      <ActionSheet
+        {...sheetProps}
+        title={profile.name}
+        actions={[...toolActions, ...moderationActions]}
+      />
+      {reportSheet}
+    </>
+  );
+}

@@ -1,1 +1,32 @@
-export default {};
+export default {
+  title: 'Search',
+  segmentLabel: 'What to search for',
+  segment: {events: 'Events', schools: 'Schools', teachers: 'Teachers'},
+  placeholder: {
+    events: 'Event, venue or teacher',
+    schools: 'School, style or city',
+    teachers: 'Name, style or city',
+  },
+  filters: 'Filters',
+  appliedFilters: 'Filters · {{total}}',
+  clearFilters: 'Clear filters',
+  changeFilters: 'Change filters',
+  clearText: 'Clear search',
+  field: {
+    style: 'Style',
+    location: 'Location',
+    date: 'Date',
+    type: 'Type',
+    level: 'Level',
+    teacher: 'Teacher',
+    role: 'Role',
+  },
+  moreStyles: 'More',
+  date: {today: 'Today', weekend: 'This weekend'},
+  anyTeacher: 'Any teacher',
+  matches_one: '{{count, number}} match',
+  matches_other: '{{count, number}} matches',
+  moreMatches: 'More than {{total, number}} matches',
+  showResults: {events: 'Show events', schools: 'Show schools', teachers: 'Show teachers'},
+  empty: 'No matches – widen your filters.',
+};

@@ -2,6 +2,8 @@ import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/
 import {useEffect, useMemo, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {OverlayProvider} from '../components/OverlayProvider';
+import {SocketConnection} from '../features/live/SocketConnection';
+import {NotificationListener} from '../features/notifications/NotificationListener';
 import {useServices} from '../services/ServicesProvider';
 import {useIsDesktop} from '../theme/useIsDesktop';
 import {useNavigationTheme} from '../theme/useNavigationTheme';
@@ -54,6 +56,8 @@ export function Navigation() {
             <RootStack />
           </View>
         </View>
+        <SocketConnection />
+        {currentRouteName !== undefined && <NotificationListener />}
       </OverlayProvider>
     </NavigationContainer>
   );

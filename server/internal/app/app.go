@@ -72,7 +72,8 @@ func New(config Config, dependencies Dependencies) (*App, error) {
 	if dependencies.WrapPushSender != nil {
 		pushSender = dependencies.WrapPushSender(a.hub)
 	}
-	a.notifier = &notification.Notifier{DB: db, Hub: a.hub, PushSender: pushSender}
+	outbox := notification.NewOutbox(db, dependencies.Mailer, signer, config.PublicURL)
+	a.notifier = &notification.Notifier{DB: db, Hub: a.hub, PushSender: pushSender, Outbox: outbox}
 	a.registrations = &registration.Service{Hub: a.hub, Notifier: a.notifier}
 	a.events = &event.Service{Hub: a.hub, Notifier: a.notifier, Registrations: a.registrations}
 	a.views = statistics.NewViewCounter(db)
@@ -91,6 +92,7 @@ func (a *App) WaitForDeliveries() {
 
 // Close finishes background work and closes the sockets. The entry point closes the database.
 func (a *App) Close() error {
+	a.notifier.Outbox.Close()
 	a.WaitForDeliveries()
 	a.hub.Close()
 	return a.views.Flush(context.Background())

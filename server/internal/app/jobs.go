@@ -13,6 +13,7 @@ import (
 	"korak/server/internal/database"
 	"korak/server/internal/event"
 	"korak/server/internal/ratelimit"
+	"korak/server/internal/reminder"
 )
 
 // job is a scheduled function that is safe to run twice.
@@ -23,9 +24,13 @@ type job struct {
 }
 
 func (a *App) listJobs() []job {
+	reminders := reminder.Sender{Notifier: a.notifier}
 	return []job{
 		{"flush event views", "@every 5s", a.views.Flush},
 		{"refresh event listings", "@every 5m", a.bindDatabase(event.RefreshListings)},
+		{"send opening notices", "* * * * *", reminders.SendOpeningNotices},
+		{"send event reminders", "@every 5m", reminders.SendEventReminders},
+		{"send queued mail", "@every 10s", a.notifier.Outbox.ResumeSending},
 		{"delete expired credentials", "@hourly", a.bindDatabase(account.DeleteExpiredCredentials)},
 		{"delete expired rate limit entries", "@hourly", a.bindDatabase(ratelimit.DeleteExpiredEntries)},
 		{"delete unreferenced photos", "@hourly", a.photos.DeleteUnreferenced},

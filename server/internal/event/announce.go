@@ -5,6 +5,7 @@ import (
 
 	"korak/server/api"
 	"korak/server/internal/database"
+	"korak/server/internal/reminder"
 )
 
 // announcePublication tells followers and listed teachers about the events that have not ended.
@@ -29,7 +30,7 @@ func (s *Service) announcePublication(ctx context.Context, tx *database.Tx, even
 // announceRevisions tells attendees, followers and added teachers about edits to published events
 // that have not ended, and fills the capacity that the edits freed.
 func (s *Service) announceRevisions(ctx context.Context, tx *database.Tx, revisions []revision) error {
-	var eventIDs []string
+	var eventIDs, unopenedEventIDs []string
 	changesByEventID := map[string]api.EventChange{}
 	teacherIDsByEventID := map[string][]string{}
 	for _, revision := range revisions {
@@ -38,6 +39,9 @@ func (s *Service) announceRevisions(ctx context.Context, tx *database.Tx, revisi
 			continue
 		}
 		eventIDs = append(eventIDs, edited.ID)
+		if !stored.RegistrationOpen || (stored.RegOpensAt != nil && stored.RegOpensAt.After(tx.Now())) {
+			unopenedEventIDs = append(unopenedEventIDs, edited.ID)
+		}
 		if len(listChangedFields(stored, edited)) > 0 {
 			changesByEventID[edited.ID] = edited.LastChange.Data
 		}
@@ -49,6 +53,10 @@ func (s *Service) announceRevisions(ctx context.Context, tx *database.Tx, revisi
 		return err
 	}
 	if err := s.Notifier.NotifyTeachersListed(ctx, tx, teacherIDsByEventID); err != nil {
+		return err
+	}
+	reminders := reminder.Sender{Notifier: s.Notifier}
+	if err := reminders.NotifyIfRegistrationOpened(ctx, tx, unopenedEventIDs); err != nil {
 		return err
 	}
 	return s.Registrations.PromoteWaitlisted(ctx, tx, eventIDs)

@@ -14,6 +14,7 @@ import {
 import {spacing} from '../theme/tokens';
 import {SidebarLink} from './SidebarLink';
 import {TABS} from './tabs';
+import {UnreadBadge} from './UnreadBadge';
 
 const ORGANIZER_LINKS = [
   {name: 'OrganizerProfiles', label: 'screen.OrganizerProfiles', icon: mdiAccountGroupOutline},
@@ -39,6 +40,7 @@ export function Sidebar({currentRouteName}: {currentRouteName?: string}) {
           icon={name === currentRouteName ? selectedIcon : icon}
           isSelected={name === currentRouteName}
           onPress={() => navigation.navigate('Tabs', {screen: name}, {pop: true})}
+          badge={name === 'Notifications' && <UnreadBadge />}
         />
       ))}
       <Text variant="overline" style={styles.sectionTitle}>

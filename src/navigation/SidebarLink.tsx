@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Icon} from '../components/Icon';
 import {Text} from '../components/Text';
@@ -10,9 +11,10 @@ interface Props {
   icon: string;
   isSelected: boolean;
   onPress: () => void;
+  badge?: ReactNode;
 }
 
-export function SidebarLink({label, icon, isSelected, onPress}: Props) {
+export function SidebarLink({label, icon, isSelected, onPress, badge}: Props) {
   const styles = useStyles();
   const tone = isSelected ? 'accent' : 'secondary';
 
@@ -26,6 +28,7 @@ export function SidebarLink({label, icon, isSelected, onPress}: Props) {
       <Text variant="bodyStrong" tone={tone} style={styles.label}>
         {label}
       </Text>
+      {badge}
     </Touchable>
   );
 }

@@ -7,6 +7,7 @@ import {Touchable} from '../components/Touchable';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {spacing} from '../theme/tokens';
 import {TABS} from './tabs';
+import {UnreadBadge} from './UnreadBadge';
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation('navigation');
@@ -52,6 +53,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             >
               {t(`screen.${name}`)}
             </Text>
+            {name === 'Notifications' && <UnreadBadge style={styles.badge} />}
           </Touchable>
         );
       })}
@@ -77,5 +79,6 @@ const useStyles = createThemedStyles(({colors}) =>
       paddingVertical: spacing.sm,
     },
     label: {fontSize: 11},
+    badge: {position: 'absolute', top: spacing.xs, left: '52%'},
   }),
 );

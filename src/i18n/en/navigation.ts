@@ -32,6 +32,8 @@ export default {
     NotFound: 'Page not found',
   },
   events: 'Events',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
   screenFailed: "This screen didn't load.",
   notFoundDescription: 'The link may be mistyped or out of date.',
   openDiscover: 'Open Discover',

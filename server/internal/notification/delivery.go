@@ -15,7 +15,7 @@ import (
 
 const deliveryTimeout = 30 * time.Second
 
-// WaitForDeliveries blocks until the pushes of committed transactions have been sent.
+// WaitForDeliveries blocks until the pushes and e-mail of committed transactions have been attempted.
 func (n *Notifier) WaitForDeliveries() {
 	n.mutex.Lock()
 	lastDeliveryDone := n.lastDeliveryDone
@@ -23,10 +23,11 @@ func (n *Notifier) WaitForDeliveries() {
 	if lastDeliveryDone != nil {
 		<-lastDeliveryDone
 	}
+	n.Outbox.waitUntilIdle()
 }
 
 // startDelivery delivers a committed notification in the background. Each delivery waits for
-// the previous one, because a client ignores a sequence below the highest that it has shown.
+// the previous one, so that a device shows the latest change last.
 func (n *Notifier) startDelivery(sequence int) {
 	n.mutex.Lock()
 	defer n.mutex.Unlock()

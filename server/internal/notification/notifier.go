@@ -104,8 +104,12 @@ func (n *Notifier) addRecipients(ctx context.Context, tx *database.Tx, kind api.
 	if err != nil {
 		return 0, fmt.Errorf("insert recipients of %s notification: %w", kind, err)
 	}
-	if recipientCount > 0 {
-		tx.AfterCommit(func() { n.startDelivery(sequence) })
+	if recipientCount == 0 {
+		return 0, nil
+	}
+	tx.AfterCommit(func() { n.startDelivery(sequence) })
+	if _, isMailed := mailStyles[kind]; isMailed {
+		return recipientCount, n.Outbox.enqueueForRecipients(ctx, tx, sequence)
 	}
 	return recipientCount, nil
 }

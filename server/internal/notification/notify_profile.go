@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"korak/server/api"
+	"korak/server/internal/auth"
 	"korak/server/internal/database"
 )
 
@@ -24,16 +25,30 @@ func (n *Notifier) NotifyTeachersListed(ctx context.Context, tx *database.Tx, te
 	return n.fanOut(ctx, tx, api.NotificationKindTeacherListed, drafts)
 }
 
-// NotifySchoolInvite tells the invitee behind a row of school_members. A pending member has no inbox.
+// NotifySchoolInvite tells the invitee behind a row of school_members. A pending member has
+// no account, and gets only an e-mail, in the caller's language.
 func (n *Notifier) NotifySchoolInvite(ctx context.Context, tx *database.Tx, memberID string) error {
-	invite := draft{ID: uuid.NewString(), AudienceIDs: []string{memberID}}
+	var invite struct {
+		draft
+		Email     string
+		IsPending bool
+	}
+	invite.ID, invite.AudienceIDs = uuid.NewString(), []string{memberID}
 	err := tx.Get(ctx, &invite, `
-		SELECT school_id, school_id AS host_id, name AS title, school_members.role AS member_role
+		SELECT school_id, school_id AS host_id, name AS title, school_members.role AS member_role,
+			email, status = 'pending' AS is_pending
 		FROM school_members JOIN profiles ON profiles.id = school_id
 		WHERE school_members.id = ?`, memberID)
 	if err != nil {
 		return fmt.Errorf("load invited member %s: %w", memberID, err)
 	}
-	_, err = n.storeNotification(ctx, tx, api.NotificationKindSchoolInvite, invite)
-	return err
+	if !invite.IsPending {
+		_, err = n.storeNotification(ctx, tx, api.NotificationKindSchoolInvite, invite.draft)
+		return err
+	}
+	sequence, err := insertNotification(ctx, tx, api.NotificationKindSchoolInvite, invite.draft)
+	if err != nil {
+		return err
+	}
+	return n.Outbox.enqueueForAddress(ctx, tx, sequence, invite.Email, auth.GetCaller(ctx).Language)
 }

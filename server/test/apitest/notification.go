@@ -2,17 +2,28 @@ package apitest
 
 import (
 	"slices"
+	"strings"
 
 	"github.com/stretchr/testify/require"
 
 	"korak/server/api"
+	"korak/server/internal/auth"
+	"korak/server/internal/mail"
 	"korak/server/internal/notification"
 	"korak/server/internal/realtime"
 )
 
 // NewNotifier returns a Notifier that a test can call directly. Its hub has no sockets.
 func (s *Server) NewNotifier() *notification.Notifier {
-	notifier := &notification.Notifier{DB: s.DB, Hub: realtime.NewHub(s.DB, nil), PushSender: s.PushSender}
+	return s.NewNotifierWithMailer(s.Mailer)
+}
+
+// NewNotifierWithMailer is NewNotifier with another Mailer.
+func (s *Server) NewNotifierWithMailer(mailer mail.Mailer) *notification.Notifier {
+	signer, err := auth.NewSigner(strings.Repeat("k", auth.MinKeyLength), s.Clock)
+	require.NoError(s.T, err)
+	outbox := notification.NewOutbox(s.DB, mailer, signer, PublicURL)
+	notifier := &notification.Notifier{DB: s.DB, Hub: realtime.NewHub(s.DB, nil), PushSender: s.PushSender, Outbox: outbox}
 	s.T.Cleanup(notifier.WaitForDeliveries)
 	return notifier
 }

@@ -1,1 +1,92 @@
-export default {};
+export default {
+  title: 'Attendees',
+  search: 'Find a name',
+  downloadCsv: 'Download CSV',
+  confirmedCount: '{{count, number}} confirmed',
+  checkedInCount: '{{count, number}} checked in',
+  group: {
+    waitlist: 'Waitlist · {{count, number}}',
+    confirmed: 'Confirmed · {{count, number}}',
+    cancelled: 'Cancelled · {{count, number}}',
+  },
+  column: {
+    name: 'Name',
+    role: 'Role',
+    partner: 'Partner',
+    registeredAt: 'Registered',
+    checkIn: 'Check-in',
+  },
+  role: {leader: 'Leader', follower: 'Follower'},
+  status: {
+    cancelled_by_user: 'Cancelled by attendee',
+    cancelled_by_organizer: 'Cancelled by organizer',
+  },
+  withPartner: 'with {{name}}',
+  waitingSince: 'since {{date}}',
+  registeredAt: 'Registered {{time}}',
+  showMore: 'Show {{count, number}} more',
+  checkIn: 'Check in {{name}}',
+  confirmAttendee: 'Confirm {{name}}',
+  openMenu: 'Options for {{name}}',
+  confirmedToast: '{{name}} is confirmed',
+  addPlace: {
+    title: 'The event is full',
+    message: 'Add one more place so that {{name}} can join?',
+    confirm: 'Add a place',
+  },
+  cancel: {
+    action: 'Cancel registration',
+    scope: {this: 'Cancel for this date', following: 'Cancel for this and following dates'},
+    title: {
+      this: 'Cancel this registration?',
+      following: 'Cancel for this and all following dates?',
+    },
+    placeLoss: '{{name}} will be notified. The place goes to the waitlist, if anyone is waiting.',
+    positionLoss: '{{name}} will be notified and taken off the waitlist.',
+    confirm: 'Yes, cancel it',
+    keep: 'Keep it',
+    toast: 'Registration cancelled for {{name}}',
+  },
+  noMatches: {
+    title: 'Nobody by that name',
+    description: "Check the spelling, or try their partner's name.",
+    action: 'Show everyone',
+  },
+  empty: {
+    title: 'No registrations yet',
+    description: 'Share the event, and dancers will appear here as they register.',
+    share: 'Share event',
+    notOpen: "Dancers can't register for this event right now.",
+    edit: 'Registration settings',
+    nobodyRegistered: 'Nobody registered for this event',
+  },
+  signedOut: {
+    title: 'Sign in to see attendees',
+    description: "Only the event's organizers can see who has registered.",
+  },
+  notify: {
+    title: 'Notify attendees',
+    signedOut: 'Sign in to notify attendees',
+    message: 'Message',
+    placeholder: 'What should everyone know?',
+    templates: 'Quick messages',
+    template: {
+      delay: {
+        label: 'Starting late',
+        text: "We'll start about 15 minutes late. Thanks for waiting!",
+      },
+      room: {
+        label: 'Another room',
+        text: "We've moved to another room at the same venue. Follow the signs at the entrance.",
+      },
+      shoes: {
+        label: 'What to bring',
+        text: 'Please bring clean dance shoes and a bottle of water.',
+      },
+      thanks: {label: 'Thank you', text: 'Thank you for dancing with us. See you next time!'},
+    },
+    send: 'Send message',
+    sent_one: 'Message sent to {{count, number}} person',
+    sent_other: 'Message sent to {{count, number}} people',
+  },
+};

@@ -1,0 +1,129 @@
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
+import type {EventDetail, Registration} from '../../../api/schema';
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {SearchField} from '../../../components/SearchField';
+import {useContentStyle} from '../../../components/useContentStyle';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {spacing} from '../../../theme/tokens';
+import {useRefreshControl, type RefreshableQuery} from '../../events/useRefreshControl';
+import {buildAttendeeRows, type AttendeeListRow} from '../attendeeRows';
+import {useCheckIns} from '../useCheckIns';
+import {useConfirmAttendee} from '../useConfirmAttendee';
+import {AttendeeMenu} from './AttendeeMenu';
+import {AttendeeRow} from './AttendeeRow';
+import {AttendeeSummary} from './AttendeeSummary';
+import {CardSegment} from './CardSegment';
+import {GroupHeading} from './GroupHeading';
+import {NoAttendees} from './NoAttendees';
+
+/** In screen heights. */
+const RENDERED_WINDOW_SIZE = 7;
+
+interface Props {
+  event: EventDetail;
+  registrations: Registration[];
+  query: RefreshableQuery;
+}
+
+export function AttendeeList({event, registrations, query}: Props) {
+  const {t} = useTranslation('attendees');
+  const contentStyle = useContentStyle();
+  const refreshControl = useRefreshControl(query);
+  const isOnline = useIsOnline();
+  const {hasCheckedIn, setCheckIn} = useCheckIns();
+  const {confirmAttendee, confirmingId} = useConfirmAttendee();
+  const [typedText, setTypedText] = useState('');
+  const [isWaitlistExpanded, setIsWaitlistExpanded] = useState(false);
+  // The registration outlasts isOpen, because the sheet still shows it while sliding out.
+  const [menu, setMenu] = useState<{registration: Registration; isOpen: boolean}>();
+  const openMenu = useCallback(
+    (registration: Registration) => setMenu({registration, isOpen: true}),
+    [],
+  );
+  const searchText = useDeferredValue(typedText);
+  const rows = useMemo(
+    () => buildAttendeeRows(registrations, {searchText, isWaitlistExpanded}),
+    [registrations, searchText, isWaitlistExpanded],
+  );
+
+  function renderRow(row: AttendeeListRow) {
+    switch (row.kind) {
+      case 'heading':
+        return <GroupHeading group={row.group} count={row.count} />;
+      case 'expander':
+        return (
+          <CardSegment isLast>
+            <Button
+              variant="link"
+              label={t('showMore', {count: row.hiddenCount})}
+              onPress={() => setIsWaitlistExpanded(true)}
+            />
+          </CardSegment>
+        );
+      case 'attendee':
+        return (
+          <AttendeeRow
+            registration={row.registration}
+            isFirst={row.isFirst}
+            isLast={row.isLast}
+            isCheckedIn={hasCheckedIn(row.registration)}
+            isConfirming={row.registration.id === confirmingId}
+            isOnline={isOnline}
+            onSetCheckIn={setCheckIn}
+            onConfirm={event.registrationState === 'ended' ? undefined : confirmAttendee}
+            onOpenMenu={openMenu}
+          />
+        );
+    }
+  }
+
+  const hasRegistrations = registrations.length > 0;
+  const header = (
+    <View style={styles.header}>
+      <AttendeeSummary event={event} checkedInCount={registrations.filter(hasCheckedIn).length} />
+      {hasRegistrations && (
+        <SearchField label={t('search')} value={typedText} onChangeText={setTypedText} />
+      )}
+    </View>
+  );
+  const emptyState = hasRegistrations ? (
+    <EmptyState
+      title={t('noMatches.title')}
+      description={t('noMatches.description')}
+      secondaryAction={{label: t('noMatches.action'), onPress: () => setTypedText('')}}
+    />
+  ) : (
+    <NoAttendees event={event} />
+  );
+
+  return (
+    <>
+      <FlatList
+        data={rows}
+        renderItem={({item}) => renderRow(item)}
+        windowSize={RENDERED_WINDOW_SIZE}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        onScrollBeginDrag={Keyboard.dismiss}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[contentStyle, styles.content]}
+      />
+      {menu && (
+        <AttendeeMenu
+          {...menu}
+          isSeries={event.seriesId !== undefined}
+          onClose={() => setMenu({...menu, isOpen: false})}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg},
+  header: {gap: spacing.md},
+});

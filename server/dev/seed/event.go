@@ -40,11 +40,12 @@ type sampleEvent struct {
 	roleRequired      bool
 	maxRoleImbalance  int
 	registrationStart relativeTime
-	// attendeeCount dancers register for the event, or for the first occurrence of a series.
+	// attendeeCount dancers register for the event. In a series, most also register for its later dates.
 	attendeeCount int
 }
 
 type createdEvent struct {
+	id            string
 	path          string
 	organizerName string
 	// registrationIDs is keyed by user name.
@@ -68,7 +69,7 @@ func (s *seeder) createEvent(ctx context.Context, sample sampleEvent) error {
 	if err != nil || sample.isDraft {
 		return err
 	}
-	event := createdEvent{path: "/events/" + draft.ID, organizerName: organizerName, registrationIDs: map[string]string{}, sample: sample}
+	event := createdEvent{id: draft.ID, path: "/events/" + draft.ID, organizerName: organizerName, registrationIDs: map[string]string{}, sample: sample}
 	s.eventsByTitle[sample.title] = event
 	if _, err := s.sendRequest(ctx, request{organizerName, http.MethodPost, event.path + "/publish", nil}); err != nil {
 		return err

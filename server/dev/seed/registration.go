@@ -14,6 +14,8 @@ type attendee struct {
 	name        string
 	role        api.DanceRole
 	partnerName string
+	// attendsAllDates applies to a series.
+	attendsAllDates bool
 }
 
 // listAttendees returns every dancer, alternating roles, starting at the couple firstIndex.
@@ -21,8 +23,9 @@ func listAttendees(firstIndex int) []attendee {
 	var attendees []attendee
 	for offset := range couples {
 		couple := couples[(firstIndex+offset)%len(couples)]
-		follower := attendee{name: couple.followerName, role: api.DanceRoleFollower}
-		leader := attendee{name: couple.leaderName, role: api.DanceRoleLeader}
+		attendsAllDates := offset%4 != 3
+		follower := attendee{name: couple.followerName, role: api.DanceRoleFollower, attendsAllDates: attendsAllDates}
+		leader := attendee{name: couple.leaderName, role: api.DanceRoleLeader, attendsAllDates: attendsAllDates}
 		if namesPartner := offset%3 == 0; namesPartner {
 			follower.partnerName, leader.partnerName = leader.name, follower.name
 		}
@@ -52,6 +55,10 @@ func (s *seeder) registerAttendee(ctx context.Context, event createdEvent, dance
 	if event.sample.roleRequired {
 		input.DanceRole = &dancer.role
 		input.PartnerName = optional.OmitZero(dancer.partnerName)
+	}
+	if event.sample.weekCount > 0 && dancer.attendsAllDates {
+		_, err := s.sendRequest(ctx, request{dancer.name, http.MethodPost, event.path + "/series-registrations", input})
+		return err
 	}
 	registration, err := s.sendRequest(ctx, request{dancer.name, http.MethodPost, event.path + "/registrations", input})
 	event.registrationIDs[dancer.name] = registration.ID

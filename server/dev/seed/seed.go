@@ -5,6 +5,7 @@ package seed
 import (
 	"context"
 	"fmt"
+	"math/rand/v2"
 	"net/http"
 	"time"
 
@@ -25,28 +26,32 @@ type seeder struct {
 	now time.Time
 	// zone is Ljubljana's. Every sample city has the same offset.
 	zone *time.Location
+	// random has a fixed seed, so that the figures are the same on every machine.
+	random *rand.Rand
 
-	tokensByUserName map[string]string
-	profilesByName   map[string]createdProfile
-	eventsByTitle    map[string]createdEvent
+	sessionsByUserName map[string]api.Session
+	profilesByName     map[string]createdProfile
+	eventsByTitle      map[string]createdEvent
 }
 
-// CreateSampleData creates accounts, profiles, events and registrations, dated relative to now.
+// CreateSampleData creates accounts, profiles, teams, events and their activity, dated relative to now.
 func CreateSampleData(ctx context.Context, target Target, now time.Time) error {
 	zone, err := localtime.LoadZone(ljubljana.timeZone)
 	if err != nil {
 		return err
 	}
 	s := &seeder{
-		Target:           target,
-		now:              now,
-		zone:             zone,
-		tokensByUserName: map[string]string{},
-		profilesByName:   map[string]createdProfile{},
-		eventsByTitle:    map[string]createdEvent{},
+		Target:             target,
+		now:                now,
+		zone:               zone,
+		random:             rand.New(rand.NewPCG(1, 1)),
+		sessionsByUserName: map[string]api.Session{guest: {}},
+		profilesByName:     map[string]createdProfile{},
+		eventsByTitle:      map[string]createdEvent{},
 	}
 	defer s.SetTime(now)
-	for _, runStep := range []func(context.Context) error{s.createProfiles, s.createEvents, s.replayHistory} {
+	steps := []func(context.Context) error{s.createProfiles, s.inviteMembers, s.createEvents, s.createFollows, s.recordViews, s.replayHistory}
+	for _, runStep := range steps {
 		if err := runStep(ctx); err != nil {
 			return fmt.Errorf("create sample data: %w", err)
 		}

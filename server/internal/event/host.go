@@ -39,7 +39,24 @@ func reassignHost(ctx context.Context, tx *database.Tx, stored record, edited *c
 	if !stored.CanManageHost {
 		return apperror.Forbidden("only a manager of the host can change the host of event %q", stored.ID)
 	}
-	return assignHost(ctx, tx, edited)
+	if err := assignHost(ctx, tx, edited); err != nil {
+		return err
+	}
+	return requireVisibleHosts(ctx, tx, edited.SchoolID, edited.HostTeacherID)
+}
+
+// requireVisibleHosts returns a 403 when the operator has hidden one of the profiles.
+func requireVisibleHosts(ctx context.Context, tx *database.Tx, hostIDs ...string) error {
+	var hiddenIDs []string
+	err := tx.Select(ctx, &hiddenIDs, `SELECT id FROM profiles WHERE id IN (SELECT value FROM json_each(?)) AND hidden_at IS NOT NULL`,
+		database.BindList(hostIDs))
+	if err != nil {
+		return fmt.Errorf("find hidden hosts: %w", err)
+	}
+	if len(hiddenIDs) > 0 {
+		return apperror.Forbidden("profile %q is hidden by the operator and cannot host events", hiddenIDs[0])
+	}
+	return nil
 }
 
 // selectOwnTeachers returns those of teacherIDs that the caller owns, in the same order.

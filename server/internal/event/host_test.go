@@ -137,3 +137,13 @@ func TestUnrelatedUserCannotManageAnEvent(t *testing.T) {
 		assert.Equal(t, http.StatusForbidden, response.Status, operation)
 	}
 }
+
+func TestEventCannotMoveToAHiddenSchool(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	event := server.PublishEvent()
+	hiddenSchool := event.Organizer.CreateSchool()
+	server.ExecSQL(`UPDATE profiles SET hidden_at = ? WHERE id = ?`, server.DB.Now(), hiddenSchool.ID)
+
+	event.SendUpdate(api.SeriesScopeThis, apitest.WithSchool(hiddenSchool.ID)).RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
+}

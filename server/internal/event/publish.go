@@ -1,6 +1,7 @@
 package event
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"fmt"
@@ -74,5 +75,12 @@ func loadPublishableDrafts(ctx context.Context, tx *database.Tx, eventIDs []stri
 	if err != nil {
 		return nil, err
 	}
-	return drafts, requireEditor(drafts)
+	if err := requireEditor(drafts); err != nil {
+		return nil, err
+	}
+	hostIDs := make([]string, len(drafts))
+	for index, draft := range drafts {
+		hostIDs[index] = cmp.Or(draft.SchoolID, draft.HostTeacherID)
+	}
+	return drafts, requireVisibleHosts(ctx, tx, hostIDs...)
 }

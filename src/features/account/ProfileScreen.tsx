@@ -3,6 +3,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {ScreenTitle} from '../../components/ScreenTitle';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {NotificationPermissionBanner} from '../notifications/NotificationPermissionBanner';
 import {AboutSection} from './components/AboutSection';
 import {AccountSection} from './components/AccountSection';
 import {GuestCard} from './components/GuestCard';
@@ -21,6 +22,7 @@ export function ProfileScreen() {
       {/* The key returns to the top after signing in or out. */}
       <ScreenScrollView key={user?.id}>
         {user ? <UserCard user={user} /> : <GuestCard />}
+        <NotificationPermissionBanner />
         <ProfileShortcuts user={user} />
         {user && <NotificationSection user={user} />}
         <LanguageSection />

@@ -6,6 +6,8 @@ import (
 	"image"
 	"image/color"
 	"image/jpeg"
+	"os"
+	"path/filepath"
 	"slices"
 	"testing"
 
@@ -27,6 +29,13 @@ func newUserWithBucket(t *testing.T) (*apitest.Client, *s3test.Server) {
 		dependencies.Storage = storage.NewS3(bucket.Config)
 	})
 	return server.NewUser(), bucket
+}
+
+func readTestFile(t *testing.T, name string) []byte {
+	t.Helper()
+	content, err := os.ReadFile(filepath.Join("testdata", name))
+	require.NoError(t, err)
+	return content
 }
 
 func encodeImage(t testing.TB, picture image.Image, format imaging.Format) []byte {

@@ -5,7 +5,7 @@ import (
 	"context"
 	"fmt"
 	"image"
-	"image/color"
+	"image/draw"
 	"net/http"
 	"slices"
 
@@ -50,25 +50,42 @@ func createRenditions(ctx context.Context, content []byte) (map[api.PhotoSize][]
 	}
 	defer decodedPixels.Release(pixelCount)
 
-	// imaging.Decode has no memory bound: it decodes every frame of an animation, and allocates
-	// whatever sizes an embedded color profile declares.
-	picture, _, err := image.Decode(bytes.NewReader(content))
+	picture, err := decodeOpaqueImage(content)
 	if err != nil {
-		return nil, apperror.BadRequest(api.ErrorCodeUnsupportedImage, "file cannot be decoded: %v", err)
+		return nil, err
 	}
-
 	renditions := map[api.PhotoSize][]byte{}
 	for _, rendition := range renditionSizes {
 		picture = imaging.Fit(picture, rendition.maxSide, rendition.maxSide, imaging.CatmullRom)
 		var encoded bytes.Buffer
 		// The encoder has a fast path for NRGBA.
-		upright := imaging.AsNRGBA(imaging.PasteOntoBackground(rotateUpright(picture, content), color.White))
+		upright := imaging.AsNRGBA(rotateUpright(picture, content))
 		if err := imaging.Encode(&encoded, upright, imaging.JPEG, imaging.JPEGQuality(jpegQuality)); err != nil {
 			return nil, fmt.Errorf("encode size %s: %w", rendition.size, err)
 		}
 		renditions[rendition.size] = encoded.Bytes()
 	}
 	return renditions, nil
+}
+
+// decodeOpaqueImage avoids imaging.Decode, which has no memory bound: it decodes every frame of
+// an animation, and allocates whatever sizes an embedded color profile declares.
+func decodeOpaqueImage(content []byte) (image.Image, error) {
+	picture, format, err := image.Decode(bytes.NewReader(content))
+	if err != nil {
+		return nil, apperror.BadRequest(api.ErrorCodeUnsupportedImage, "file cannot be decoded: %v", err)
+	}
+	if format == "webp" {
+		expandWebPRange(picture)
+	}
+	// imaging misreads *image.NYCbCrA, so the standard library converts whatever is not plain YCbCr.
+	if _, isYCbCr := picture.(*image.YCbCr); isYCbCr {
+		return picture, nil
+	}
+	canvas := image.NewRGBA(image.Rectangle{Max: picture.Bounds().Size()})
+	draw.Draw(canvas, canvas.Bounds(), image.White, image.Point{}, draw.Src)
+	draw.Draw(canvas, canvas.Bounds(), picture, picture.Bounds().Min, draw.Over)
+	return canvas, nil
 }
 
 // checkHeader rejects an unsupported or oversized image without decoding its pixels.

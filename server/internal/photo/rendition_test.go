@@ -1,7 +1,6 @@
 package photo_test
 
 import (
-	"encoding/base64"
 	"encoding/binary"
 	"fmt"
 	"image"
@@ -10,7 +9,6 @@ import (
 
 	"github.com/kovidgoyal/imaging"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"korak/server/api"
 	"korak/server/internal/ratelimit"
@@ -90,16 +88,23 @@ func TestTransparencyBecomesWhite(t *testing.T) {
 func TestFormatIsRecognizedByContent(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).NewUser()
-	// Go has no WebP encoder.
-	whiteWebP, err := base64.StdEncoding.DecodeString("UklGRh4AAABXRUJQVlA4TBEAAAAvH8AHAAfQ//73v/+BiOh/AAA=")
-	require.NoError(t, err)
 	for format, content := range map[string][]byte{
 		"PNG":  encodeImage(t, buildMarkedImage(32, 32), imaging.PNG),
 		"GIF":  encodeImage(t, buildMarkedImage(32, 32), imaging.GIF),
-		"WebP": whiteWebP,
+		"WebP": readTestFile(t, "lossless_white.webp"),
 	} {
 		assert.True(t, isWhite(decodeRendition(user, content, api.PhotoSizeFull), image.Pt(4, 4)), format)
 	}
+}
+
+func TestLossyWebPWithAlphaKeepsItsColors(t *testing.T) {
+	t.Parallel()
+	content := readTestFile(t, "lossy_black_and_transparent.webp")
+
+	picture := decodeRendition(apitest.NewServer(t).NewUser(), content, api.PhotoSizeCard)
+
+	assert.InDelta(t, 0, color.GrayModel.Convert(picture.At(8, 8)).(color.Gray).Y, 3)
+	assert.True(t, isWhite(picture, image.Pt(630, 8)))
 }
 
 func BenchmarkUploadPhoto(b *testing.B) {

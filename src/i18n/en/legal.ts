@@ -16,7 +16,7 @@ With your consent, the event's organizers and listed teachers see these details 
     },
     publishing: {
       title: 'What you publish',
-      body: `Profiles, published events and their photos are public, also to search engines. We remove the location and other hidden data from every photo, and delete a photo about a day after nothing uses it.
+      body: `Profiles, published events and their photos are public, also to search engines. We remove the location and other hidden data from every photo, and delete an unused photo within about a day.
 A school's admins see the addresses invited to its team. An invitation stays until an admin removes it.`,
     },
     location: {

@@ -1,7 +1,7 @@
 export default {
   report: {
-    event: 'Prijavi neprimeren dogodek',
-    profile: 'Prijavi neprimeren profil',
+    event: 'Opozori na neprimeren dogodek',
+    profile: 'Opozori na neprimeren profil',
     reason: 'Kaj je narobe?',
     comment: 'Podrobnosti (neobvezno)',
     confidentiality: 'Avtor ne izve, kdo nas je opozoril.',

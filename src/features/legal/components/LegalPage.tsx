@@ -18,7 +18,7 @@ export function LegalPage({title, headline, introduction, children}: Props) {
   const navigation = useNavigation();
 
   return (
-    <Screen>
+    <Screen width="narrow">
       <ScreenHeader title={title} onBack={navigation.goBack} />
       <ScreenScrollView>
         <View style={styles.introduction}>

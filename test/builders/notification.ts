@@ -1,4 +1,4 @@
-import type {Notification} from '../../src/api/schema';
+import type {Notification, PushPayload} from '../../src/api/schema';
 
 export function buildNotification(overrides: Partial<Notification> = {}): Notification {
   return {
@@ -12,4 +12,13 @@ export function buildNotification(overrides: Partial<Notification> = {}): Notifi
     createdAt: '2027-01-09T16:59:00Z',
     ...overrides,
   };
+}
+
+export function buildInbox(items: Notification[] = [], hasMore = false) {
+  return {items, hasMore, unreadCount: items.filter(item => !item.readAt).length};
+}
+
+export function buildPushPayload(overrides: Partial<Notification> = {}): PushPayload {
+  const {id, sequence, kind, eventId, schoolId, title, body} = buildNotification(overrides);
+  return {notificationId: id, sequence, kind, eventId, schoolId, title, body};
 }

@@ -10,7 +10,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import {mdiChartBar, mdiPlus} from '../../theme/icons.generated';
 import {useIsDesktop} from '../../theme/useIsDesktop';
 import {EditorGate} from '../profileEditor/components/EditorGate';
-import {useListManagedProfilesQuery} from './api';
+import {useListManagedEventsInfiniteQuery, useListManagedProfilesQuery} from './api';
 import {EventsToolbar, parsePeriod} from './components/EventsToolbar';
 import {ManagedEventList} from './components/ManagedEventList';
 import {ProfileSection} from './components/ProfileSection';
@@ -38,6 +38,7 @@ function OrganizerArea({period, onChangePeriod}: Props) {
   const navigation = useNavigation();
   const isDesktop = useIsDesktop();
   const profilesQuery = useListManagedProfilesQuery(undefined, {refetchOnMountOrArgChange: true});
+  const eventsQuery = useListManagedEventsInfiniteQuery(period, {refetchOnMountOrArgChange: true});
   const profiles = profilesQuery.data ?? [];
   const hasProfiles = profiles.length > 0;
 
@@ -67,7 +68,7 @@ function OrganizerArea({period, onChangePeriod}: Props) {
         />
       )}
       {hasProfiles ? (
-        <ManagedEventList period={period} header={listHeader} />
+        <ManagedEventList query={eventsQuery} period={period} header={listHeader} />
       ) : (
         <ProfilesFallback query={profilesQuery} />
       )}

@@ -20,7 +20,7 @@ export function useConfirmedPublish() {
     const question = {
       title: t('publish.title', {title: event.title}),
       message: sentences.filter(Boolean).join(' '),
-      confirmLabel: t('eventEditor:publish.action'),
+      confirmLabel: t('publish.confirm'),
     };
     if (ensureOnline() && (await confirm(question))) {
       await publishEvent(event);

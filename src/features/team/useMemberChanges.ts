@@ -41,7 +41,7 @@ export function useMemberChanges(school: Pick<ProfileCard, 'id' | 'name'>) {
     const question = {
       title: t(`${change}.title`),
       message: t(`${change}.message`, {email: member.email, school: school.name}),
-      confirmLabel: t(`${change}.action`),
+      confirmLabel: t(`${change}.confirm`),
       isDestructive: change !== 'promote' && change !== 'demote',
     };
     if (!ensureOnline() || !(await confirm(question))) {

@@ -3,8 +3,8 @@ export default {
   viewProfile: 'View profile',
   changeTime: 'Change time',
   preview: 'Preview',
-  followerCount_one: '{{count, number}} follower',
-  followerCount_other: '{{count, number}} followers',
+  followerCount_one: '{{count, number}}\u00a0follower',
+  followerCount_other: '{{count, number}}\u00a0followers',
   teacherMemberHint:
     "The school's admins manage this profile. You can edit the events that list you.",
   fillRate: 'Fill rate',
@@ -15,18 +15,19 @@ export default {
   waitlistCount_other: '{{count, number}} waiting',
   period: {upcoming: 'Upcoming', drafts: 'Drafts', past: 'Past'},
   newProfile: {
-    school: 'A studio, club or collective, with a team',
+    school: 'A studio or club, with its team',
     teacher: 'You as a teacher, artist, DJ or musician',
   },
   publish: {
     title: 'Publish “{{title}}”?',
+    confirm: 'Publish now',
     wholeSeries: 'All dates of the series are published together.',
   },
   welcome: {
     title: 'Fill your dance floor',
     description: 'Start with a profile that dancers can find and follow. It takes about a minute.',
     series: 'Publish a whole term of classes in one go',
-    registration: 'Take registrations, with an automatic waitlist',
+    registration: 'Take registrations, with a waitlist',
     changes: 'Reach everyone when plans change',
   },
   empty: {

@@ -3,10 +3,10 @@ export default {
   viewProfile: 'Poglej profil',
   changeTime: 'Spremeni čas',
   preview: 'Predogled',
-  followerCount_one: '{{count, number}} sledilec',
-  followerCount_two: '{{count, number}} sledilca',
-  followerCount_few: '{{count, number}} sledilci',
-  followerCount_other: '{{count, number}} sledilcev',
+  followerCount_one: '{{count, number}}\u00a0sledilec',
+  followerCount_two: '{{count, number}}\u00a0sledilca',
+  followerCount_few: '{{count, number}}\u00a0sledilci',
+  followerCount_other: '{{count, number}}\u00a0sledilcev',
   teacherMemberHint:
     'Ta profil upravljajo skrbniki šole. Urejaš lahko dogodke, na katerih je naveden tvoj profil.',
   fillRate: 'Zasedenost',
@@ -26,6 +26,7 @@ export default {
   },
   publish: {
     title: 'Želiš objaviti dogodek »{{title}}«?',
+    confirm: 'Objavi zdaj',
     wholeSeries: 'Vsi termini bodo objavljeni hkrati.',
   },
   welcome: {
@@ -33,7 +34,7 @@ export default {
     description:
       'Začni s profilom, ki ga plesalci lahko najdejo in spremljajo. Vzame ti približno minuto.',
     series: 'Objavi celoten tečaj naenkrat',
-    registration: 'Sprejemaj rezervacije s samodejnim čakalnim seznamom',
+    registration: 'Sprejemaj rezervacije s čakalnim seznamom',
     changes: 'Obvesti vse, ko se načrti spremenijo',
   },
   empty: {

@@ -10,6 +10,10 @@ import {spacing} from '../../../theme/tokens';
 /** On desktop the statuses of all rows line up in a column of this width. */
 export const STATUS_COLUMN_WIDTH = 280;
 
+export function isWithoutRegistration({event, counts}: ManagedEvent): boolean {
+  return event.status === 'published' && !event.registrationOpen && counts.confirmedCount === 0;
+}
+
 interface Props {
   item: ManagedEvent;
   trailing?: ReactNode;
@@ -42,11 +46,12 @@ export function FillStatus({item, trailing, style}: Props) {
   );
 }
 
-function ConfirmedCount({item: {event, capacity, counts}}: {item: ManagedEvent}) {
+function ConfirmedCount({item}: {item: ManagedEvent}) {
   const {t} = useTranslation(['organizer', 'eventEditor']);
-  const {confirmedCount} = counts;
+  const {capacity} = item;
+  const {confirmedCount} = item.counts;
 
-  if (!event.registrationOpen && confirmedCount === 0) {
+  if (isWithoutRegistration(item)) {
     return (
       <Text variant="secondary" style={styles.label}>
         {t('eventEditor:review.noRegistration')}

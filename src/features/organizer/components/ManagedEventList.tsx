@@ -1,18 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, type ReactElement} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
 import {flattenPagesBy} from '../../../api/pagination';
 import type {ManagedEvent, ManagedEventsPeriod} from '../../../api/schema';
 import {EmptyState} from '../../../components/EmptyState';
-import {QueryErrorState} from '../../../components/QueryErrorState';
-import {useContentStyle} from '../../../components/useContentStyle';
 import {useAppDispatch} from '../../../state/hooks';
-import {spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
-import {PageFooter} from '../../events/components/PageFooter';
-import {useRefreshControl} from '../../events/useRefreshControl';
-import {organizerApi, useListManagedEventsInfiniteQuery} from '../api';
+import {PagedList, type PagedListProps} from '../../events/components/PagedList';
+import {organizerApi} from '../api';
 import {useItemMenu} from '../useItemMenu';
 import {CardListSkeleton} from './CardListSkeleton';
 import {EventMenu} from './EventMenu';
@@ -21,49 +16,34 @@ import {ManagedEventCard} from './ManagedEventCard';
 // A series keeps its key, and so stays expanded, when another occurrence comes to represent it.
 const getItemKey = ({event}: ManagedEvent) => event.seriesId ?? event.id;
 
-interface Props {
+interface Props extends Pick<PagedListProps<ManagedEvent, unknown>, 'query' | 'header'> {
   period: ManagedEventsPeriod;
-  header: ReactElement;
 }
 
-export function ManagedEventList({period, header}: Props) {
+export function ManagedEventList({query, header, period}: Props) {
   const dispatch = useAppDispatch();
-  const contentStyle = useContentStyle();
-  const query = useListManagedEventsInfiniteQuery(period, {refetchOnMountOrArgChange: true});
-  const {currentData, error, isFetching, hasNextPage} = query;
-  const items = useMemo(() => flattenPagesBy(currentData, getItemKey), [currentData]);
   const {openMenu, menuProps} = useItemMenu<ManagedEvent>();
-  const refreshControl = useRefreshControl(query, () =>
-    dispatch(organizerApi.util.invalidateTags(['ManagedProfiles', 'ManagedEvents'])),
-  );
+  const rows = useMemo(() => {
+    const items = flattenPagesBy(query.currentData, getItemKey);
+    return items.map(item => ({key: `${period}:${getItemKey(item)}`, item}));
+  }, [period, query.currentData]);
 
-  function renderEmptyList() {
-    if (currentData) {
-      return <EmptyPeriod period={period} />;
-    }
-    return error && !isFetching ? (
-      <QueryErrorState error={error} onRetry={() => query.refetch()} />
-    ) : (
-      <CardListSkeleton />
-    );
+  function refreshProfilesAndSeries() {
+    dispatch(organizerApi.util.invalidateTags(['ManagedProfiles', 'ManagedEvents']));
   }
 
   return (
     <>
-      <FlatList
-        data={items}
-        keyExtractor={item => `${period}:${getItemKey(item)}`}
-        renderItem={({item}) => (
+      <PagedList
+        query={query}
+        rows={rows}
+        renderRow={({item}) => (
           <ManagedEventCard item={item} period={period} onOpenMenu={openMenu} />
         )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={renderEmptyList()}
-        ListFooterComponent={items.length > 0 ? <PageFooter query={query} /> : undefined}
-        onEndReached={
-          hasNextPage && !isFetching && !error ? () => query.fetchNextPage() : undefined
-        }
-        refreshControl={refreshControl}
-        contentContainerStyle={[contentStyle, styles.content]}
+        header={header}
+        emptyState={<EmptyPeriod period={period} />}
+        skeleton={<CardListSkeleton />}
+        onRefresh={refreshProfilesAndSeries}
       />
       {menuProps && <EventMenu {...menuProps} period={period} />}
     </>
@@ -88,7 +68,3 @@ function EmptyPeriod({period}: {period: ManagedEventsPeriod}) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingBottom: spacing.md},
-});

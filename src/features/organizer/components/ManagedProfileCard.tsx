@@ -7,6 +7,7 @@ import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {spacing} from '../../../theme/tokens';
+import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {ProfileAvatar} from '../../catalog/ProfileAvatar';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
 import {useManagedProfile} from '../useManagedProfile';
@@ -20,6 +21,7 @@ interface Props {
 export function ManagedProfileCard({item, onOpenMenu}: Props) {
   const {profile, canEdit} = item;
   const {t} = useTranslation('organizer');
+  const isDesktop = useIsDesktop();
   const {formatStyleNames} = useStyleCatalog();
   const {summary, openProfile, managerActions} = useManagedProfile(item);
 
@@ -27,7 +29,7 @@ export function ManagedProfileCard({item, onOpenMenu}: Props) {
     <Card role="group" aria-label={profile.name} style={styles.card}>
       <View style={styles.heading}>
         <Touchable role="link" onPress={openProfile} style={styles.link}>
-          <ProfileAvatar profile={profile} size={64} />
+          <ProfileAvatar profile={profile} size={isDesktop ? 64 : 44} />
           <View style={styles.text}>
             <Text variant="header" numberOfLines={2}>
               {profile.name}
@@ -38,13 +40,23 @@ export function ManagedProfileCard({item, onOpenMenu}: Props) {
             </Text>
           </View>
         </Touchable>
-        <MenuButton itemName={profile.name} onPress={() => onOpenMenu(item)} />
+        <MenuButton
+          itemName={profile.name}
+          onPress={() => onOpenMenu(item)}
+          style={styles.menuButton}
+        />
       </View>
       <Divider bold />
       {canEdit ? (
         <View style={styles.actions}>
           {managerActions.map(action => (
-            <Button key={action.label} {...action} variant="secondary" isCompact />
+            <Button
+              key={action.label}
+              {...action}
+              variant="secondary"
+              isCompact
+              style={!isDesktop && styles.phoneAction}
+            />
           ))}
         </View>
       ) : (
@@ -59,5 +71,7 @@ const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center'},
   link: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
   text: {flex: 1, gap: 2},
+  menuButton: {marginRight: -spacing.md},
+  phoneAction: {flexGrow: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

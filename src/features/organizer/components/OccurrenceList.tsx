@@ -13,7 +13,7 @@ import {sizes, spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {useListManagedOccurrencesQuery, type SeriesKey} from '../api';
 import {useManagedEvent} from '../useManagedEvent';
-import {FillStatus, STATUS_COLUMN_WIDTH} from './FillStatus';
+import {FillStatus, isWithoutRegistration, STATUS_COLUMN_WIDTH} from './FillStatus';
 import {MenuButton} from './MenuButton';
 
 export const THUMBNAIL_SIZE = 48;
@@ -66,7 +66,9 @@ function ManagedOccurrenceRow({item, onOpenMenu}: {item: ManagedEvent} & MenuHan
         >
           {startLabel}
         </Text>
-        <FillStatus item={item} style={isDesktop ? styles.desktopStatus : styles.status} />
+        {!isWithoutRegistration(item) && (
+          <FillStatus item={item} style={isDesktop ? styles.desktopStatus : styles.status} />
+        )}
       </Touchable>
       <MenuButton itemName={startLabel} onPress={() => onOpenMenu(item)} />
     </View>
@@ -82,8 +84,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: spacing.sm,
-    paddingVertical: spacing.md,
+    minHeight: sizes.input,
+    paddingVertical: spacing.sm,
     paddingLeft: CARD_PADDING,
   },
   desktopLink: {paddingLeft: CARD_PADDING + THUMBNAIL_SIZE + spacing.md, paddingRight: spacing.sm},

@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="dark light" />
+    <link rel="icon" type="image/png" href="/favicon.png" />
     <title>Korak</title>
   </head>
   <body>

@@ -1,14 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {palettes} from '../theme/palettes';
-import type {Square} from './artworkGeometry';
+import {LOGO_SQUARES} from './artworkGeometry';
 import {ArtworkGrid} from './ArtworkGrid';
-
-const LOGO_SQUARES: Square[] = [
-  {column: 0, row: 0, shape: 'dot', colorIndex: 1, quarterTurns: 0},
-  {column: 1, row: 0, shape: 'halfDiscs', colorIndex: 2, quarterTurns: 2},
-  {column: 0, row: 1, shape: 'dot', colorIndex: 2, quarterTurns: 0},
-  {column: 1, row: 1, shape: 'arcs', colorIndex: 1, quarterTurns: 0},
-];
 
 export function Logo({size = 72}: {size?: number}) {
   return (

@@ -21,6 +21,13 @@ export interface Square {
   quarterTurns: number;
 }
 
+export const LOGO_SQUARES: Square[] = [
+  {column: 0, row: 0, shape: 'dot', colorIndex: 1, quarterTurns: 0},
+  {column: 1, row: 0, shape: 'halfDiscs', colorIndex: 2, quarterTurns: 2},
+  {column: 0, row: 1, shape: 'dot', colorIndex: 2, quarterTurns: 0},
+  {column: 1, row: 1, shape: 'arcs', colorIndex: 1, quarterTurns: 0},
+];
+
 /** Returns the palette index of the checkerboard color under a square. */
 export function getBackgroundIndex({column, row}: Pick<Square, 'column' | 'row'>): number {
   return (column + row) % 2;

@@ -3,7 +3,6 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
-import {DiscoverLocationSheet} from '../features/discover/DiscoverLocationSheet';
 import {EventDetailScreen} from '../features/events/EventDetailScreen';
 import {useReducedMotion} from '../theme/useReducedMotion';
 import * as lazy from './lazyScreens';
@@ -61,7 +60,7 @@ export function RootStack() {
       <Stack.Screen name="CalendarImport" component={lazy.CalendarImportScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
-        <Stack.Screen name="DiscoverLocation" component={DiscoverLocationSheet} />
+        <Stack.Screen name="DiscoverLocation" component={lazy.DiscoverLocationSheet} />
         <Stack.Screen name="Registration" component={lazy.RegistrationSheet} />
         <Stack.Screen name="NotifyAttendees" component={lazy.NotifyAttendeesSheet} />
       </Stack.Group>

@@ -1,6 +1,5 @@
 import {useEffect, useState, type ComponentType} from 'react';
 import {StyleSheet} from 'react-native';
-import {Screen} from '../components/Screen';
 import {Spinner} from '../components/Spinner';
 import {ScreenFailure} from './ScreenFailure';
 
@@ -42,11 +41,8 @@ export function createLazyScreen<Props extends object>(
     if (status === 'failed') {
       return <ScreenFailure onRetry={() => setStatus('loading')} />;
     }
-    return (
-      <Screen>
-        <Spinner style={styles.spinner} />
-      </Screen>
-    );
+    // Without a background, so that the screen under a loading sheet stays visible.
+    return <Spinner style={styles.spinner} />;
   };
 }
 

@@ -79,3 +79,6 @@ export const RegistrationSheet = createLazyScreen(
 export const NotifyAttendeesSheet = createLazyScreen(
   async () => (await import('../features/attendees/NotifyAttendeesSheet')).NotifyAttendeesSheet,
 );
+export const DiscoverLocationSheet = createLazyScreen(
+  async () => (await import('../features/discover/DiscoverLocationSheet')).DiscoverLocationSheet,
+);

@@ -39,7 +39,7 @@ export function Sidebar({currentRouteName}: {currentRouteName?: string}) {
           label={t(`screen.${name}`)}
           icon={name === currentRouteName ? selectedIcon : icon}
           isSelected={name === currentRouteName}
-          onPress={() => navigation.navigate('Tabs', {screen: name}, {pop: true})}
+          onPress={() => navigation.navigate('Tabs', {screen: name, merge: true}, {pop: true})}
           badge={name === 'Notifications' && <UnreadBadge />}
         />
       ))}

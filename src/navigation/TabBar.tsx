@@ -19,7 +19,8 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
       // useScrollToTop listens for this event.
       navigation.emit({type: 'tabPress', target: selectedRoute.key, canPreventDefault: true});
     } else {
-      navigation.navigate(name);
+      // Without `merge` the tab would lose its params, which hold the filters of Search.
+      navigation.navigate(name, undefined, {merge: true});
     }
   }
 

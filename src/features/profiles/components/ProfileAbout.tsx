@@ -42,7 +42,8 @@ export function ProfileAbout({profile}: {profile: Profile}) {
   const {t} = useTranslation('events');
   const isDesktop = useIsDesktop();
   const {bio, websiteUrl = ''} = profile;
-  const hasAddress = profile.address !== '' || profile.hasPin;
+  // On desktop even a city alone gets its row, so that the side column is never empty.
+  const showsAddress = profile.address !== '' || profile.hasPin || isDesktop;
 
   return (
     <>
@@ -52,9 +53,9 @@ export function ProfileAbout({profile}: {profile: Profile}) {
           <ExpandableText text={bio} />
         </View>
       )}
-      {(hasAddress || websiteUrl !== '') && (
+      {(showsAddress || websiteUrl !== '') && (
         <ListGroup>
-          {hasAddress && <AddressRow profile={profile} />}
+          {showsAddress && <AddressRow profile={profile} />}
           {websiteUrl !== '' && <WebsiteRow url={websiteUrl} />}
         </ListGroup>
       )}

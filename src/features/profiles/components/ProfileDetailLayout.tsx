@@ -44,7 +44,7 @@ export function ProfileDetailLayout({
       actions={<ProfileHeaderActions profile={profile} detail={detail} />}
       onEndReached={() => loadNextPage(eventsQuery)}
     >
-      <ProfileHeading profile={profile} followerCount={detail?.followerCount} />
+      <ProfileHeading profile={profile} detail={detail} />
       {detail && <BlockedBanner profile={detail} />}
       {errorState ?? (
         <View style={isDesktop ? styles.columns : styles.sections}>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {ProfileCard} from '../../../api/schema';
+import type {Profile, ProfileCard} from '../../../api/schema';
 import {Badge} from '../../../components/Badge';
 import {Text} from '../../../components/Text';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
@@ -14,10 +14,10 @@ import {getProfileFollowTarget} from '../getProfileFollowTarget';
 
 interface Props {
   profile: ProfileCard;
-  followerCount?: number;
+  detail?: Profile;
 }
 
-function ProfileSummary({profile, followerCount}: Props) {
+function ProfileSummary({profile, detail}: Props) {
   const {t} = useTranslation('profiles');
   const styles = useStyles();
   const isDesktop = useIsDesktop();
@@ -26,7 +26,7 @@ function ProfileSummary({profile, followerCount}: Props) {
   const facts = [
     profile.kind === 'school' ? t('danceSchool') : roleLabel,
     profile.city,
-    followerCount && t('followers', {count: followerCount}),
+    detail?.followerCount && t('followers', {count: detail.followerCount}),
   ];
 
   return (
@@ -49,7 +49,7 @@ function ProfileSummary({profile, followerCount}: Props) {
 }
 
 export function ProfileHeading(props: Props) {
-  const {profile} = props;
+  const {profile, detail} = props;
   const styles = useStyles();
   const isDesktop = useIsDesktop();
 
@@ -61,7 +61,9 @@ export function ProfileHeading(props: Props) {
         </View>
         {isDesktop && <ProfileSummary {...props} />}
         <View style={styles.followButton}>
-          <FollowButton {...getProfileFollowTarget(profile)} isCompact={!isDesktop} />
+          {!detail?.isBlocked && (
+            <FollowButton {...getProfileFollowTarget(profile)} isCompact={!isDesktop} />
+          )}
         </View>
       </View>
       {!isDesktop && <ProfileSummary {...props} />}

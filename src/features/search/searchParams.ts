@@ -19,6 +19,13 @@ const MAX_TEACHER_COUNT = 20;
 const COORDINATES_PATTERN = /^(-?\d+(?:\.\d+)?),(-?\d+(?:\.\d+)?)$/;
 const DATE_RANGE_PATTERN = /^(\d{4}-\d\d-\d\d)\.\.(\d{4}-\d\d-\d\d)$/;
 
+/** A link gives an array for a repeated parameter, and null for one without a value. */
+export function normalizeParams(params: SearchParams = {}): SearchParams {
+  return Object.fromEntries(
+    Object.entries(params).map(([name, value]) => [name, String(value ?? '')]),
+  );
+}
+
 function parseList(text = ''): string[] {
   return [...new Set(text.split(','))].filter(Boolean);
 }

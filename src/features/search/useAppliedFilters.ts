@@ -1,13 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import type {ProfileCard} from '../../api/schema';
 import {useFormatters} from '../../i18n/formatters';
+import {mdiCrosshairsGps} from '../../theme/icons.generated';
 import {useStyleCatalog} from '../catalog/useStyleCatalog';
 import {useAreaLabel} from '../location/useAreaLabel';
 import {EMPTY_FILTERS, toggleValue, type DateFilter, type SearchFilters} from './searchFilters';
 import type {SearchState} from './useSearchState';
 
 /** `removal` is the change of filters that removes this value. */
-export type AppliedFilter = {key: string; label: string; removal: Partial<SearchFilters>};
+export type AppliedFilter = {
+  key: string;
+  label: string;
+  icon?: string;
+  removal: Partial<SearchFilters>;
+};
 
 type ListFilterName = 'styles' | 'types' | 'levels' | 'teacherIds' | 'roles';
 
@@ -18,7 +24,7 @@ export function useAppliedFilters(
 ): AppliedFilter[] {
   const {t} = useTranslation(['search', 'common']);
   const {getStyleName} = useStyleCatalog();
-  const {formatDateRange} = useFormatters();
+  const {formatDateRange, formatDistance} = useFormatters();
   const {area, date} = filters;
   const areaLabel = useAreaLabel(area);
 
@@ -43,9 +49,16 @@ export function useAppliedFilters(
     return teachers.find(({id}) => id === teacherId)?.name ?? t('field.teacher');
   }
 
+  const areaFilter = {
+    key: 'area',
+    removal: {area: EMPTY_FILTERS.area},
+    ...(area.origin?.kind === 'device'
+      ? {label: formatDistance(area.radiusKm), icon: mdiCrosshairsGps}
+      : {label: areaLabel}),
+  };
   const sharedFilters = [
     ...listValues('styles', getStyleName),
-    ...(area.origin ? [{key: 'area', label: areaLabel, removal: {area: EMPTY_FILTERS.area}}] : []),
+    ...(area.origin ? [areaFilter] : []),
   ];
 
   switch (segment) {

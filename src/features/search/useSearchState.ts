@@ -8,12 +8,13 @@ import {
   type SearchFilters,
   type Segment,
 } from './searchFilters';
-import {NEAR_DEVICE, parseFilters, serializeFilters} from './searchParams';
+import {NEAR_DEVICE, normalizeParams, parseFilters, serializeFilters} from './searchParams';
 import {buildSearchQueries} from './searchQueries';
 import {useDeviceOrigin} from './useDeviceOrigin';
 
 /** Keeps the segment, text and filters in the route, so that a search has a URL. */
-export function useSearchState({navigation, route: {params = {}}}: TabScreenProps<'Search'>) {
+export function useSearchState({navigation, route}: TabScreenProps<'Search'>) {
+  const params = normalizeParams(route.params);
   const {data: catalog = [], isLoading: isCatalogLoading} = useListStylesQuery();
   const {area: savedArea, isRestored} = useSavedArea();
   const {deviceOrigin, setDeviceOrigin, isLocating} = useDeviceOrigin(

@@ -46,11 +46,12 @@ export function SearchControls({search, appliedFilters, onOpenFilters}: Props) {
       {!isDesktop && segments}
       {appliedFilters.length > 0 && (
         <ChipRow isScrollable role="group" aria-label={t('filters')} style={styles.chips}>
-          {appliedFilters.map(({key, label, removal}) => (
+          {appliedFilters.map(({key, label, icon, removal}) => (
             <Chip
               key={key}
               isRemovable
               label={label}
+              icon={icon}
               onPress={() => search.changeFilters(removal)}
             />
           ))}

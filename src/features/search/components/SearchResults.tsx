@@ -3,6 +3,7 @@ import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useEffect, useRef, type ReactElement} from 'react';
 import type {FlatList} from 'react-native';
 import {useSearchEventsInfiniteQuery, type EventQuery} from '../../events/api';
+import {useCardColumnCount} from '../../events/components/CardRow';
 import {EventList} from '../../events/components/EventList';
 import type {EventRow} from '../../events/eventRows';
 import {useSearchProfilesInfiniteQuery, type ProfileSearch} from '../../profiles/api';
@@ -30,8 +31,18 @@ function useResultListRef<Row>(params: object | undefined) {
 export function EventResults({params, emptyState}: Props<EventQuery>) {
   const query = useSearchEventsInfiniteQuery(params ?? skipToken);
   const listRef = useResultListRef<EventRow>(params);
+  // A search has few events a day, so separators would leave most of a grid empty.
+  const hasDaySeparators = useCardColumnCount() === 1;
 
-  return <EventList ref={listRef} keepsPreviousResults query={query} emptyState={emptyState} />;
+  return (
+    <EventList
+      hasDaySeparators={hasDaySeparators}
+      ref={listRef}
+      keepsPreviousResults
+      query={query}
+      emptyState={emptyState}
+    />
+  );
 }
 
 export function ProfileResults({params, emptyState}: Props<ProfileSearch>) {

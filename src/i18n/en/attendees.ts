@@ -3,7 +3,8 @@ export default {
   search: 'Find a name',
   downloadCsv: 'Download CSV',
   confirmedCount: '{{count, number}} confirmed',
-  checkedInCount: '{{count, number}} checked in',
+  checkedInCount_one: '{{count, number}} checked in',
+  checkedInCount_other: '{{count, number}} checked in',
   group: {
     waitlist: 'Waitlist · {{count, number}}',
     confirmed: 'Confirmed · {{count, number}}',

@@ -3,7 +3,10 @@ export default {
   search: 'Poišči ime',
   downloadCsv: 'Prenesi CSV',
   confirmedCount: 'Potrjeni: {{count, number}}',
-  checkedInCount: 'Prisotni: {{count, number}}',
+  checkedInCount_one: '{{count, number}} prihod',
+  checkedInCount_two: '{{count, number}} prihoda',
+  checkedInCount_few: '{{count, number}} prihodi',
+  checkedInCount_other: '{{count, number}} prihodov',
   group: {
     waitlist: 'Čakalni seznam · {{count, number}}',
     confirmed: 'Potrjeno · {{count, number}}',

@@ -20,8 +20,8 @@ export const ATTENDEE_COLUMNS = [
   {name: 'name', style: {flex: 5}},
   {name: 'role', style: {flex: 2}},
   {name: 'partner', style: {flex: 3}},
-  {name: 'registeredAt', style: {flex: 4}},
-  {name: 'controls', style: {width: 150, alignItems: 'flex-end'}},
+  {name: 'registeredAt', style: {width: 150}},
+  {name: 'controls', style: {width: 144, alignItems: 'flex-end'}},
 ] as const;
 
 function AttendeeIdentity({
@@ -55,12 +55,13 @@ function AttendeeRowContent({
   ...controlProps
 }: AttendeeControlsProps & SegmentPosition) {
   const {t} = useTranslation(['attendees', 'common']);
-  const {formatDate, formatDateTime} = useFormatters();
+  const {formatDate, formatTime} = useFormatters();
   const isDesktop = useIsDesktop();
   const flexBasis = MIN_IDENTITY_WIDTH * useWindowDimensions().fontScale;
   const {registration} = controlProps;
   const {status, danceRole, partnerName} = registration;
   const registeredAt = getWallClockAt(registration.createdAt);
+  const registrationDate = formatDate(registeredAt, 'short');
   const role = danceRole === 'none' ? undefined : t(`role.${danceRole}`);
   const cancellation =
     status === 'confirmed' || status === 'waitlisted' ? undefined : t(`status.${status}`);
@@ -70,7 +71,9 @@ function AttendeeRowContent({
       name: <AttendeeIdentity registration={registration} details={[cancellation]} />,
       role: <Text>{role ?? '—'}</Text>,
       partner: <Text>{partnerName ?? '—'}</Text>,
-      registeredAt: <Text tone="secondary">{formatDateTime(registeredAt)}</Text>,
+      registeredAt: (
+        <Text tone="secondary">{`${registrationDate}, ${formatTime(registeredAt)}`}</Text>
+      ),
       controls: <AttendeeControls {...controlProps} />,
     };
     return (
@@ -80,12 +83,11 @@ function AttendeeRowContent({
     );
   }
 
+  const waitingSince =
+    status === 'waitlisted' ? t('waitingSince', {date: registrationDate}) : undefined;
   const details = [
     cancellation ?? role,
-    partnerName && t('withPartner', {name: partnerName}),
-    status === 'waitlisted'
-      ? t('waitingSince', {date: formatDate(registeredAt, 'short')})
-      : undefined,
+    partnerName ? t('withPartner', {name: partnerName}) : waitingSince,
   ];
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>

@@ -36,6 +36,10 @@ function EventFiguresRowContent({event}: {event: EventStatistics}) {
   const subtitle = isCancelled ? `${t('eventStatus.cancelled')} · ${startTime}` : startTime;
   const descriptions = [...Object.values(counts), fillRate].map(figure => figure.description);
 
+  const phoneCounts = Object.values(counts).filter(
+    figure => figure !== counts.waitlistCount || event.waitlistCount > 0,
+  );
+
   const summary = (
     <View style={styles.summary}>
       <EventThumbnail event={{...event, id: eventId}} size={44} borderRadius={10} />
@@ -48,7 +52,7 @@ function EventFiguresRowContent({event}: {event: EventStatistics}) {
         </Text>
         {!isDesktop && (
           <View style={styles.counts}>
-            {Object.values(counts).map(({label, icon, text}) => (
+            {phoneCounts.map(({label, icon, text}) => (
               <View key={label} style={styles.count}>
                 <Icon path={icon} size={14} tone="secondary" />
                 <Text variant="label" tone="default">

@@ -2539,6 +2539,7 @@ components:
         [
           already_imported,
           cancelled,
+          private,
           past,
           too_far_ahead,
           invalid_title,

@@ -1,7 +1,7 @@
 import {expectText, fillField, pressButton, signUp} from './actions';
 
 export async function createSchool(page) {
-  await pressButton(page, 'Create a school');
+  await pressButton(page, /^Create a school/);
   await fillField(page, 'School name', 'Studio Ritem');
   await pressButton(page, /^Dance styles/);
   await page.getByLabel('Lindy Hop', {exact: true}).click();

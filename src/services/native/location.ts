@@ -10,17 +10,25 @@ const LAST_ANSWER_CACHE_KEY = 'locationPermission';
 const COARSE_PERMISSION = 'android.permission.ACCESS_COARSE_LOCATION';
 const FINE_PERMISSION = 'android.permission.ACCESS_FINE_LOCATION';
 
-async function promptForPermission(): Promise<boolean> {
+const IOS_PERMISSIONS = {
+  granted: 'granted',
+  denied: 'denied',
+  restricted: 'denied',
+  disabled: 'undetermined',
+} as const;
+
+/** Stays undetermined while Location Services are off, because iOS then shows no prompt. */
+async function promptForPermission(): Promise<LocationPermission> {
   if (Platform.OS === 'ios') {
-    return (await Geolocation.requestAuthorization('whenInUse')) === 'granted';
+    return IOS_PERMISSIONS[await Geolocation.requestAuthorization('whenInUse')];
   }
   // Android requires both in one request, and the user may grant only the coarse one.
   const results = await PermissionsAndroid.requestMultiple([COARSE_PERMISSION, FINE_PERMISSION]);
-  return results[COARSE_PERMISSION] === 'granted';
+  return results[COARSE_PERMISSION] === 'granted' ? 'granted' : 'denied';
 }
 
 async function requestPermission(): Promise<LocationPermission> {
-  const permission = (await promptForPermission()) ? 'granted' : 'denied';
+  const permission = await promptForPermission();
   await writeCachedValue(cache, LAST_ANSWER_CACHE_KEY, permission);
   return permission;
 }
@@ -38,8 +46,9 @@ async function getPermission(): Promise<LocationPermission> {
 }
 
 async function getCurrentPosition(): Promise<PositionResult> {
-  if ((await requestPermission()) === 'denied') {
-    return {status: 'denied'};
+  const permission = await requestPermission();
+  if (permission !== 'granted') {
+    return {status: permission === 'denied' ? 'denied' : 'unavailable'};
   }
   return new Promise(resolve => {
     Geolocation.getCurrentPosition(

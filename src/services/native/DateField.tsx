@@ -5,21 +5,18 @@ import {Keyboard, Platform, StyleSheet, View, type ViewInstance} from 'react-nat
 import {Button} from '../../components/Button';
 import {ModalSheet} from '../../components/ModalSheet';
 import {SelectField} from '../../components/SelectField';
-import {useFormatters} from '../../i18n/formatters';
-import {mdiCalendarBlankOutline, mdiClockOutline} from '../../theme/icons.generated';
 import type {DateFieldProps} from '../types';
+import {useDateFieldDisplay} from '../useDateFieldDisplay';
 import {IosDatePicker} from './IosDatePicker';
 import {openAndroidDatePicker} from './openAndroidDatePicker';
 
 export function DateField({label, hint, error, isClearable, ref, ...pickerProps}: DateFieldProps) {
   const {mode, value, onChange} = pickerProps;
   const {t} = useTranslation();
-  const {formatDate, formatDateTime} = useFormatters();
+  const {text, placeholder, icon} = useDateFieldDisplay(mode, value);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const fieldRef = useRef<ViewInstance>(null);
   useImperativeHandle(ref, () => ({focus: () => fieldRef.current?.focus()}), []);
-
-  const formatValue = {date: formatDate, time: String, datetime: formatDateTime}[mode];
 
   function openPicker() {
     Keyboard.dismiss();
@@ -42,9 +39,9 @@ export function DateField({label, hint, error, isClearable, ref, ...pickerProps}
         label={label}
         hint={hint}
         error={error}
-        value={value && formatValue(value)}
-        placeholder={t(`dateField.${mode}`)}
-        icon={mode === 'time' ? mdiClockOutline : mdiCalendarBlankOutline}
+        value={text}
+        placeholder={placeholder}
+        icon={icon}
         onPress={openPicker}
       />
       {isClearable && value !== '' && (

@@ -58,6 +58,9 @@ func (h *Handler) DeleteCurrentUser(ctx context.Context, _ api.DeleteCurrentUser
 			return err
 		}
 		tx.AfterCommit(func() { h.Hub.DisconnectUser(userID) })
+		if err := h.Photos.DeleteUserPhotos(ctx, tx, userID); err != nil {
+			return err
+		}
 		return deleteUserRows(ctx, tx, userID)
 	})
 }

@@ -120,6 +120,21 @@ func TestDeletionCancelsTheEventsOfTeacherProfilesWithNotice(t *testing.T) {
 	attendee.RequireNotification(api.NotificationKindEventCancelled)
 }
 
+func TestDeletionKeepsOnlyThePhotosOfSchools(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	admin := team.AddMember(api.MemberRoleAdmin)
+	coverURL := admin.UploadPhoto()
+	admin.PublishEvent(apitest.WithSchool(team.ID), apitest.WithCover(coverURL))
+	admin.CreateTeacher(apitest.WithPhoto(admin.UploadPhoto()))
+
+	deleteAccount(admin.Client)
+
+	server.NewGuest().GetPhoto(coverURL).RequireSuccess()
+	assert.Equal(t, 1, server.CountRows("photos"))
+}
+
 func TestSoleAdminCannotDeleteTheAccount(t *testing.T) {
 	t.Parallel()
 	team := apitest.NewServer(t).CreateTeam()

@@ -1,8 +1,6 @@
 package account_test
 
 import (
-	"github.com/google/uuid"
-
 	"korak/server/api"
 	"korak/server/test/apitest"
 )
@@ -19,13 +17,12 @@ func createUserWithData(server *apitest.Server) *apitest.Client {
 	user.RegisterForEvent(event.ID)
 	user.PublishEvent(apitest.WithTeachers(user.CreateTeacher(apitest.WithName("Anita Swing")).ID))
 	server.RequestCode(user.User.Email)
+	user.UploadPhoto()
+	user.Post("/me/blocks", api.BlockInput{ProfileID: team.Admin.CreateTeacher().ID}).RequireSuccess()
+	user.Post("/reports", api.ReportInput{TargetType: api.TargetTypeEvent, TargetID: event.ID, Reason: api.ReportReasonSpam}).RequireSuccess()
 
-	userID, now := user.User.ID, server.DB.Now()
-	server.ExecSQL(`INSERT INTO photos (id, uploaded_by, created_at) VALUES (?, ?, ?)`, uuid.NewString(), userID, now)
-	server.ExecSQL(`INSERT INTO calendar_subscriptions (user_id, token, created_at) VALUES (?, 'calendar-token', ?)`, userID, now)
-	server.ExecSQL(`INSERT INTO profile_blocks (user_id, profile_id, created_at) VALUES (?, ?, ?)`, userID, team.Admin.CreateTeacher().ID, now)
-	server.ExecSQL(`INSERT INTO reports (id, reporter_id, target_type, target_id, reason, created_at) VALUES (?, ?, 'event', ?, 'spam', ?)`,
-		uuid.NewString(), userID, event.ID, now)
+	now := server.DB.Now()
+	server.ExecSQL(`INSERT INTO calendar_subscriptions (user_id, token, created_at) VALUES (?, 'calendar-token', ?)`, user.User.ID, now)
 	// An invitation that was queued before the account existed names only the address.
 	server.ExecSQL(`
 		INSERT INTO mail_outbox (notification_sequence, email, language, next_attempt_at)

@@ -2,6 +2,7 @@ import {createListenerMiddleware} from '@reduxjs/toolkit';
 import {currentUserApi} from '../../api/currentUserApi';
 import type {AppDispatch, RootState} from '../../state/rootReducer';
 import {selectToken} from '../../state/sessionSlice';
+import {catalogApi} from '../catalog/api';
 import {myEventsApi} from '../myEvents/api';
 import {selectQueries} from './offlineSlice';
 import {syncQuery} from './syncQuery';
@@ -20,7 +21,7 @@ export function createOfflineMiddleware() {
     },
   });
 
-  // A subscription for the whole session saves a new registration even if My events is never opened.
+  // Once a session, loads what My events shows, so that it is saved even if it is never opened.
   startListening({
     matcher: currentUserApi.endpoints.getCurrentUser.matchFulfilled,
     effect: async (_action, {dispatch, getState, condition, subscribe, unsubscribe}) => {
@@ -29,6 +30,9 @@ export function createOfflineMiddleware() {
         return;
       }
       unsubscribe();
+      dispatch(catalogApi.endpoints.listStyles.initiate(undefined, {subscribe: false}));
+      dispatch(myEventsApi.endpoints.listMyEvents.initiate('past', {subscribe: false}));
+      // It lasts for the session, so that each new follow or registration is fetched and saved.
       const subscription = dispatch(myEventsApi.endpoints.listMyEvents.initiate('upcoming'));
       await condition((_nextAction, state) => selectToken(state) !== token);
       subscription.unsubscribe();

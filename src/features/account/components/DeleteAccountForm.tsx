@@ -10,6 +10,7 @@ import {ScreenScrollView} from '../../../components/ScreenScrollView';
 import {Text} from '../../../components/Text';
 import {useConfirm} from '../../../components/useConfirm';
 import {useGuardedAction} from '../../../hooks/useGuardedAction';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useAppDispatch} from '../../../state/hooks';
 import {sessionEnded} from '../../../state/sessionSlice';
 import {mdiAlertCircleOutline} from '../../../theme/icons.generated';
@@ -22,6 +23,7 @@ export function DeleteAccountForm({email, onDeleted}: {email: string; onDeleted:
   const {t} = useTranslation(['account', 'common']);
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const isOnline = useIsOnline();
   const runGuardedAction = useGuardedAction();
   const {data: preview, error, isFetching, refetch} = useGetDeletionPreviewQuery();
   const [deleteAccount, {isLoading: isDeleting}] = useDeleteAccountMutation();
@@ -36,7 +38,8 @@ export function DeleteAccountForm({email, onDeleted}: {email: string; onDeleted:
       confirmLabel: t('deletion.confirm.submit'),
       isDestructive: true,
     });
-    if (isConfirmed && (await runGuardedAction(() => deleteAccount().unwrap()))) {
+    if (isConfirmed) {
+      await deleteAccount().unwrap();
       onDeleted();
       dispatch(sessionEnded());
     }
@@ -66,7 +69,8 @@ export function DeleteAccountForm({email, onDeleted}: {email: string; onDeleted:
           variant="danger"
           isLoading={isFetching || isDeleting}
           isDisabled={!preview || preview.soleAdminSchools.length > 0}
-          onPress={confirmDeletion}
+          isDimmed={!isOnline}
+          onPress={() => runGuardedAction(confirmDeletion)}
         />
       </ActionBar>
     </>

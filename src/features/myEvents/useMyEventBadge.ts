@@ -6,7 +6,7 @@ import {mdiStar} from '../../theme/icons.generated';
 
 /** Returns the `getBadge` of My events. A card labels a registration by itself. */
 export function useMyEventBadge() {
-  const {t} = useTranslation(['myEvents', 'common']);
+  const {t} = useTranslation(['follows', 'common']);
 
   return useMemo(() => {
     const followingBadge: BadgeProps = {label: t('following'), tone: 'accent', icon: mdiStar};

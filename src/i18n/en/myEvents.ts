@@ -1,6 +1,5 @@
 export default {
   period: 'Period',
-  following: 'Following',
   discoverEvents: 'Discover events',
   empty: {
     upcoming: 'Follow or register for an event to see it here.',

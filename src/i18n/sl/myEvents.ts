@@ -1,6 +1,5 @@
 export default {
   period: 'Obdobje',
-  following: 'Spremljaš',
   discoverEvents: 'Odkrij dogodke',
   empty: {
     upcoming: 'Spremljaj dogodek ali rezerviraj mesto in prikazal se bo tukaj.',

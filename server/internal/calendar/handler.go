@@ -2,6 +2,8 @@
 package calendar
 
 import (
+	"sync"
+
 	"korak/server/internal/database"
 	"korak/server/internal/event"
 )
@@ -12,4 +14,7 @@ type Handler struct {
 	Events *event.Service
 	// PublicURL is the origin of the links in exported entries.
 	PublicURL string
+
+	// decodeMutex keeps only one parsed file in memory at a time.
+	decodeMutex sync.Mutex
 }

@@ -56,7 +56,6 @@ func (f Feed) Encode() (*bytes.Buffer, error) {
 	calendar.SetMethod(ics.MethodPublish)
 	if f.Name != "" {
 		calendar.SetName(removeControlCharacters(f.Name))
-		calendar.SetXWRCalName(removeControlCharacters(f.Name))
 		calendar.SetRefreshInterval(refreshInterval)
 		calendar.SetXPublishedTTL(refreshInterval)
 	}

@@ -1,5 +1,6 @@
 import type {ReactElement, Ref} from 'react';
 import {FlatList, Keyboard, StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useContentStyle} from '../../../components/useContentStyle';
 import {spacing} from '../../../theme/tokens';
 import {useRefreshControl} from '../useRefreshControl';
@@ -39,6 +40,7 @@ export function getVisiblePages<Item>({
 export function PagedList<Item, Row extends {key: string}>(props: Props<Item, Row>) {
   const {query, rows, renderRow, emptyState, skeleton} = props;
   const contentStyle = useContentStyle();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
   const refreshControl = useRefreshControl(query, props.onRefresh);
   const hasResponse = getVisiblePages(props) !== undefined;
   const isStale = hasResponse && !query.currentData;
@@ -67,6 +69,7 @@ export function PagedList<Item, Row extends {key: string}>(props: Props<Item, Ro
       contentContainerStyle={[
         contentStyle,
         styles.content,
+        {paddingBottom},
         isStale && styles.stale,
         props.contentContainerStyle,
       ]}
@@ -75,6 +78,6 @@ export function PagedList<Item, Row extends {key: string}>(props: Props<Item, Ro
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingBottom: spacing.md},
+  content: {flexGrow: 1},
   stale: {opacity: 0.5},
 });

@@ -109,6 +109,15 @@ func runSampleDataTests(t *testing.T, ana *apitest.Client, today string) {
 		require.NotNil(t, registration)
 		assert.Equal(t, new(2), registration.WaitlistPosition)
 	})
+	t.Run("Ana follows profiles", func(t *testing.T) {
+		assert.Len(t, apitest.DecodeBody[api.ProfileCardList](ana.Get("/me/follows")).Items, 4)
+	})
+	t.Run("Studio Ritem has a team", func(t *testing.T) {
+		assert.Len(t, apitest.DecodeBody[api.Profile](ana.Get("/schools/"+*fetchEvent(t, "clinic").SchoolID)).Team, 4)
+	})
+	t.Run("events have views", func(t *testing.T) {
+		assert.Positive(t, ana.Server.CountRows("event_views"))
+	})
 	t.Run("Ana has an inbox", func(t *testing.T) {
 		var kinds []api.NotificationKind
 		for _, notification := range ana.ListNotifications() {

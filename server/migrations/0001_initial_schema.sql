@@ -327,6 +327,7 @@ CREATE TABLE registrations (
 CREATE UNIQUE INDEX one_active_registration ON registrations (event_id, user_id)
     WHERE status IN ('confirmed', 'waitlisted');
 CREATE INDEX registrations_by_event ON registrations (event_id, status);
+CREATE INDEX registrations_by_confirmation ON registrations (event_id, confirmed_at) WHERE status = 'confirmed';
 CREATE INDEX registrations_by_user ON registrations (user_id, event_id);
 
 -- One row per event, written only by the triggers below.

@@ -1,16 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import type {EventDetail, EventLevel, EventType} from '../../../api/schema';
+import type {EventDetail} from '../../../api/schema';
 import {FormTextField} from '../../../components/FormTextField';
 import type {PhotoUpload} from '../../photos/usePhotoUpload';
-import {ChoiceField} from '../../profileEditor/components/ChoiceField';
-import {StylesField} from '../../profileEditor/components/StylesField';
 import {WebsiteField} from '../../profileEditor/components/WebsiteField';
+import {CategoryFields} from '../components/CategoryFields';
 import {CoverField} from '../components/CoverField';
 import {HostField} from '../components/HostField';
 import {TeachersField} from '../components/TeachersField';
-
-const EVENT_TYPES: EventType[] = ['class', 'workshop', 'social', 'festival', 'performance'];
-const EVENT_LEVELS: EventLevel[] = ['all', 'beginner', 'intermediate', 'advanced'];
 
 interface Props {
   savedEvent?: EventDetail;
@@ -19,7 +15,7 @@ interface Props {
 }
 
 export function BasicsStep({savedEvent, artworkSeed, coverUpload}: Props) {
-  const {t} = useTranslation(['eventEditor', 'common']);
+  const {t} = useTranslation('eventEditor');
   return (
     <>
       <HostField canChange={savedEvent?.canManageHost ?? true} appliesDefaults={!savedEvent} />
@@ -28,19 +24,7 @@ export function BasicsStep({savedEvent, artworkSeed, coverUpload}: Props) {
         label={t('basics.title')}
         placeholder={t('basics.titlePlaceholder')}
       />
-      <ChoiceField
-        name="type"
-        label={t('basics.type')}
-        options={EVENT_TYPES}
-        getOptionLabel={type => t(`common:eventType.${type}`)}
-      />
-      <StylesField />
-      <ChoiceField
-        name="level"
-        label={t('basics.level')}
-        options={EVENT_LEVELS}
-        getOptionLabel={level => t(`common:level.${level}`)}
-      />
+      <CategoryFields />
       <TeachersField />
       <FormTextField
         name="description"

@@ -33,7 +33,7 @@ type queuedMail struct {
 	UserID   *string
 	Email    string
 	Language api.Language
-	// IsSuppressed is true when the recipient turned e-mail off, or the message no longer applies.
+	// IsSuppressed is true when the recipient turned e-mail off or is suspended, or the invitation was withdrawn.
 	IsSuppressed bool
 
 	sendError error
@@ -55,25 +55,25 @@ func (o *Outbox) sendDueMail(ctx context.Context) error {
 	}
 }
 
+// loadDueMail adds the same users' rows that await a retry. Otherwise a retried change could
+// arrive after the cancellation and seem to replace it.
 func (o *Outbox) loadDueMail(ctx context.Context) ([]*queuedMail, error) {
 	var batch []*queuedMail
-	// A retried change or promotion could arrive after the cancellation and seem to replace it.
 	err := o.db.Select(ctx, &batch, `
+		WITH due AS (SELECT id, user_id FROM mail_outbox WHERE next_attempt_at <= ? ORDER BY next_attempt_at, id LIMIT ?)
 		SELECT `+notificationColumns+`, outbox.id AS outbox_id, attempt_count, user_id,
 			coalesce(users.email, outbox.email) AS email, coalesce(users.language, outbox.language) AS language,
 			CASE
 				WHEN user_id IS NULL THEN NOT EXISTS (
 					SELECT 1 FROM school_members AS members
 					WHERE members.school_id = notifications.school_id AND members.email = outbox.email)
-				WHEN NOT notify_by_email OR suspended_at IS NOT NULL THEN TRUE
-				ELSE attempt_count > 0 AND kind IN ('event_changed', 'promoted')
-					AND EXISTS (SELECT 1 FROM events WHERE events.id = event_id AND status = 'cancelled')
+				ELSE NOT notify_by_email OR suspended_at IS NOT NULL
 			END AS is_suppressed
 		FROM mail_outbox AS outbox
 		JOIN notifications ON sequence = notification_sequence
 		LEFT JOIN users ON users.id = user_id
-		WHERE next_attempt_at <= ?
-		ORDER BY next_attempt_at, outbox.id LIMIT ?`,
+		WHERE outbox.id IN (SELECT id FROM due) OR outbox.user_id IN (SELECT user_id FROM due)
+		ORDER BY outbox.id`,
 		o.db.Now(), mailBatchSize)
 	if err != nil {
 		return nil, fmt.Errorf("load due mail: %w", err)
@@ -81,7 +81,7 @@ func (o *Outbox) loadDueMail(ctx context.Context) ([]*queuedMail, error) {
 	return batch, nil
 }
 
-// sendBatch sets each sendError. Addresses are served concurrently, each in the order of the batch.
+// sendBatch sets each sendError. Addresses are served concurrently, each in order up to its first failure.
 func (o *Outbox) sendBatch(ctx context.Context, batch []*queuedMail) {
 	batchByEmail := map[string][]*queuedMail{}
 	for _, queued := range batch {
@@ -93,8 +93,12 @@ func (o *Outbox) sendBatch(ctx context.Context, batch []*queuedMail) {
 		semaphore <- struct{}{}
 		senders.Go(func() {
 			defer func() { <-semaphore }()
+			var err error
 			for _, queued := range recipientBatch {
-				queued.sendError = o.sendMail(ctx, queued)
+				if err == nil {
+					err = o.sendMail(ctx, queued)
+				}
+				queued.sendError = err
 			}
 		})
 	}

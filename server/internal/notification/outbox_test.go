@@ -123,7 +123,7 @@ func TestEmailSettingIsReadAtSendTime(t *testing.T) {
 	assert.Empty(t, listMail(follower))
 }
 
-func TestChangeIsNotRetriedAfterCancellation(t *testing.T) {
+func TestCancellationDoesNotOvertakeFailedChange(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	event := server.PublishEvent()
@@ -131,9 +131,10 @@ func TestChangeIsNotRetriedAfterCancellation(t *testing.T) {
 	runDuringOutage(server, func() { event.Update(withLaterStart) })
 
 	event.Cancel()
-	runJobsAfter(server, time.Minute)
 
-	assert.Equal(t, "Cancelled: "+event.Title, requireMail(follower).Subject)
+	messages := listMail(follower)
+	require.Len(t, messages, 2)
+	assert.Equal(t, "Cancelled: "+event.Title, messages[1].Subject)
 }
 
 func TestWithdrawnInvitationIsNotRetried(t *testing.T) {

@@ -58,7 +58,12 @@ export function createNotifier(): Notifier {
       const {notificationId, title, body} = payload;
       if (await claimNotification(notificationId)) {
         const registration = await activateWorker();
-        await registration.showNotification(title, {body, tag: notificationId, data: payload});
+        await registration.showNotification(title, {
+          body,
+          icon: '/icon-192.png',
+          tag: notificationId,
+          data: payload,
+        });
       }
     },
     async clearNotifications() {

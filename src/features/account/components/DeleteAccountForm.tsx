@@ -29,7 +29,11 @@ export function DeleteAccountForm({email, onDeleted}: {email: string; onDeleted:
   const [deleteAccount, {isLoading: isDeleting}] = useDeleteAccountMutation();
 
   // The user may be returning from handing a school over.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useFocusEffect(
+    useCallback(() => {
+      refetch();
+    }, [refetch]),
+  );
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({

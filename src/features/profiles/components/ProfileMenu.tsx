@@ -1,5 +1,6 @@
 import type {Profile} from '../../../api/schema';
 import {ActionSheet} from '../../../components/ActionSheet';
+import {useProfileFeed} from '../../calendar/useProfileFeed';
 import {useProfileModeration} from '../../moderation/useProfileModeration';
 import {useProfileTools} from '../useProfileTools';
 
@@ -11,6 +12,7 @@ interface Props {
 
 export function ProfileMenu({profile, ...sheetProps}: Props) {
   const toolActions = useProfileTools(profile);
+  const {feedAction, feedSheet} = useProfileFeed(profile);
   const {actions: moderationActions, reportSheet} = useProfileModeration(profile);
 
   return (
@@ -18,8 +20,9 @@ export function ProfileMenu({profile, ...sheetProps}: Props) {
       <ActionSheet
         {...sheetProps}
         title={profile.name}
-        actions={[...toolActions, ...moderationActions]}
+        actions={[...toolActions, feedAction, ...moderationActions]}
       />
+      {feedSheet}
       {reportSheet}
     </>
   );

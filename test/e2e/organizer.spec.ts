@@ -84,7 +84,7 @@ test('deleting a school cancels its upcoming event', async ({api, openApp}) => {
   const event = await user.publishEvent();
   const page = await openApp('/organizer/profiles', {user});
 
-  await pressButton(page, 'Edit profile');
+  await pressButton(page, 'Edit');
   await pressButton(page, 'Delete profile');
   await expectText(page, /^1 upcoming event will be cancelled/);
   await pressButton(page, /^Delete/);

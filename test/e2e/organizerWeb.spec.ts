@@ -33,7 +33,7 @@ async function openAsOrganizer({api, openApp}, path) {
 const EVENT_MENU = 'More actions: Swingout clinic';
 const SCREENS = [
   {path: '/organizer/profiles', buttons: ['Team'], expectedText: 'Members · 1'},
-  {path: '/organizer/profiles', buttons: ['Edit profile'], expectedText: 'School name'},
+  {path: '/organizer/profiles', buttons: ['Edit'], expectedText: 'School name'},
   {path: '/organizer', buttons: ['New event'], expectedText: 'What is it?'},
   {path: '/organizer', buttons: [EVENT_MENU, 'Change time'], expectedText: 'When is it?'},
 ];

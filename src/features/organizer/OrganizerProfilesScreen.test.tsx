@@ -14,7 +14,7 @@ it("offers a school's teacher none of the admin tools", async () => {
 
   await screen.findByText(/^The school's admins manage this profile/);
 
-  expect(screen.queryByRole('button', {name: /Edit profile|Team|Statistics|New event/})).toBeNull();
+  expect(screen.queryByRole('button', {name: /Edit|Team|Statistics|New event/})).toBeNull();
 });
 
 it('shares the public link of a profile', async () => {

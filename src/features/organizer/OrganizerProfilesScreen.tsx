@@ -14,7 +14,7 @@ import {EditorGate} from '../profileEditor/components/EditorGate';
 import {useListManagedProfilesQuery} from './api';
 import {ManagedProfileCard} from './components/ManagedProfileCard';
 import {NewProfileSheet} from './components/NewProfileSheet';
-import {ProfileMenu} from './components/ProfileMenu';
+import {ManagedProfileMenu} from './components/ManagedProfileMenu';
 import {ProfilesFallback} from './components/ProfilesFallback';
 import {useItemMenu} from './useItemMenu';
 
@@ -63,7 +63,7 @@ function ManagedProfiles() {
       ) : (
         <ProfilesFallback query={query} />
       )}
-      {menuProps && <ProfileMenu {...menuProps} />}
+      {menuProps && <ManagedProfileMenu {...menuProps} />}
       <NewProfileSheet isOpen={isChoosingKind} onClose={() => setIsChoosingKind(false)} />
     </Screen>
   );

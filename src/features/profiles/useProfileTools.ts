@@ -5,7 +5,11 @@ import type {SheetAction} from '../../components/ActionSheet';
 import {mdiAccountGroupOutline, mdiPencilOutline, mdiPlus} from '../../theme/icons.generated';
 
 /** Returns the actions of a user who can edit `profile`, and none for anyone else. */
-export function useProfileTools({id, kind, canEdit}: Profile): SheetAction[] {
+export function useProfileTools({
+  id,
+  kind,
+  canEdit,
+}: Pick<Profile, 'id' | 'kind' | 'canEdit'>): SheetAction[] {
   const {t} = useTranslation('profiles');
   const {navigate} = useNavigation();
 

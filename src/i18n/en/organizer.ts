@@ -3,8 +3,6 @@ export default {
   viewProfile: 'View profile',
   changeTime: 'Change time',
   preview: 'Preview',
-  followerCount_one: '{{count, number}}\u00a0follower',
-  followerCount_other: '{{count, number}}\u00a0followers',
   teacherMemberHint:
     "The school's admins manage this profile. You can edit the events that list you.",
   fillRate: 'Fill rate',

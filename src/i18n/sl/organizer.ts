@@ -3,10 +3,6 @@ export default {
   viewProfile: 'Poglej profil',
   changeTime: 'Spremeni čas',
   preview: 'Predogled',
-  followerCount_one: '{{count, number}}\u00a0sledilec',
-  followerCount_two: '{{count, number}}\u00a0sledilca',
-  followerCount_few: '{{count, number}}\u00a0sledilci',
-  followerCount_other: '{{count, number}}\u00a0sledilcev',
   teacherMemberHint:
     'Ta profil upravljajo skrbniki šole. Urejaš lahko dogodke, na katerih je naveden tvoj profil.',
   fillRate: 'Zasedenost',

@@ -10,7 +10,7 @@ import {ProfileAvatar} from '../../catalog/ProfileAvatar';
 import {useItemMenu} from '../useItemMenu';
 import {useManagedProfile} from '../useManagedProfile';
 import {NewProfileSheet} from './NewProfileSheet';
-import {ProfileMenu} from './ProfileMenu';
+import {ManagedProfileMenu} from './ManagedProfileMenu';
 
 export function ProfileSection({profiles}: {profiles: ManagedProfile[]}) {
   const {t} = useTranslation('navigation');
@@ -30,7 +30,7 @@ export function ProfileSection({profiles}: {profiles: ManagedProfile[]}) {
           ))}
         </ListGroup>
       </View>
-      {menuProps && <ProfileMenu {...menuProps} />}
+      {menuProps && <ManagedProfileMenu {...menuProps} />}
       <NewProfileSheet isOpen={isChoosingKind} onClose={() => setIsChoosingKind(false)} />
     </>
   );

@@ -8,7 +8,7 @@ import {useMemberChanges} from '../../team/useMemberChanges';
 import type {ItemMenuProps} from '../useItemMenu';
 import {useManagedProfile} from '../useManagedProfile';
 
-export function ProfileMenu({item, ...sheetProps}: ItemMenuProps<ManagedProfile>) {
+export function ManagedProfileMenu({item, ...sheetProps}: ItemMenuProps<ManagedProfile>) {
   const {profile, memberId} = item;
   const {t} = useTranslation(['organizer', 'common', 'team']);
   const {summary, openProfile, managerActions} = useManagedProfile(item);

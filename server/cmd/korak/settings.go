@@ -27,6 +27,7 @@ type variables struct {
 	OperatorEmail   string        `env:"OPERATOR_EMAIL"`
 	SMTP            smtpVariables `envPrefix:"SMTP_"`
 	S3              s3Variables   `envPrefix:"S3_"`
+	AppLinks        appLinkVariables
 }
 
 type smtpVariables struct {
@@ -71,6 +72,7 @@ func loadSettings(environment map[string]string) (settings, error) {
 			WebDirectory:    checker.checkWebDirectory("WEB_DIRECTORY", values.WebDirectory),
 			BackupDirectory: resolveBackupDirectory(values),
 			TrustedProxies:  checker.checkNetworks("TRUSTED_PROXIES", values.TrustedProxies),
+			AppLinks:        checker.checkAppLinks(values.AppLinks),
 			Operator: api.Operator{
 				Name:         checker.checkRequired("OPERATOR_NAME", values.OperatorName),
 				ContactEmail: checker.checkEmail("OPERATOR_EMAIL", values.OperatorEmail),

@@ -4,6 +4,7 @@ import (
 	"os"
 	"path/filepath"
 	"regexp"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -109,6 +110,8 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		{"KORAK_SMTP_USERNAME", ""},
 		{"KORAK_SMTP_PASSWORD", ""},
 		{"KORAK_SMTP_FROM", "Korak"},
+		{"KORAK_APPLE_TEAM_ID", "ABCDE12345.app.korak"},
+		{"KORAK_ANDROID_FINGERPRINTS", strings.Repeat("AB:", 19) + "AB"},
 	} {
 		t.Run(testCase.name+"="+testCase.value, func(t *testing.T) {
 			_, err := loadWithVariable(t, testCase.name, testCase.value)
@@ -175,4 +178,14 @@ func TestWebDirectoryDefaultsToSiblingOfExecutable(t *testing.T) {
 	loaded, _ := loadWithVariable(t, "KORAK_WEB_DIRECTORY", "")
 
 	assert.Equal(t, filepath.Join(filepath.Dir(executablePath), "web"), loaded.config.WebDirectory)
+}
+
+func TestAndroidFingerprintsAreNormalized(t *testing.T) {
+	t.Parallel()
+	prefix := strings.Repeat("AB:", 31)
+
+	loaded, err := loadWithVariable(t, "KORAK_ANDROID_FINGERPRINTS", prefix+"01, "+prefix+"ff")
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{prefix + "01", prefix + "FF"}, loaded.config.AppLinks.AndroidFingerprints)
 }

@@ -6,6 +6,7 @@ import (
 	"net/http"
 
 	"korak/server/api"
+	"korak/server/internal/applink"
 	"korak/server/internal/auth"
 	"korak/server/internal/database"
 	"korak/server/internal/event"
@@ -30,6 +31,7 @@ type Config struct {
 	WebDirectory string
 	// BackupDirectory receives the daily backups. When it is empty, none are made.
 	BackupDirectory string
+	AppLinks        applink.Config
 }
 
 // Dependencies holds what an entry point constructs. The dev entry and tests pass stand-ins.

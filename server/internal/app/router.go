@@ -2,13 +2,17 @@ package app
 
 import (
 	"fmt"
+	"net/http"
 
 	"github.com/gin-gonic/gin"
 
 	"korak/server/api"
 	"korak/server/internal/apperror"
+	"korak/server/internal/applink"
+	"korak/server/internal/linkpreview"
 	"korak/server/internal/middleware"
 	"korak/server/internal/realtime"
+	"korak/server/internal/sitemap"
 	"korak/server/internal/webclient"
 )
 
@@ -16,23 +20,26 @@ func init() {
 	gin.SetMode(gin.ReleaseMode)
 }
 
-func (a *App) buildRouter() (*gin.Engine, error) {
+func (a *App) buildRouter() (http.Handler, error) {
 	router := gin.New()
 	router.ContextWithFallback = true
 	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
 	if err := router.SetTrustedProxies(a.config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("set trusted proxies: %w", err)
 	}
-	router.Use(middleware.LogRequest, middleware.RecoverPanic)
+	router.Use(middleware.LogRequest, middleware.RecoverPanic, middleware.SetSecurityHeaders(a.config.PublicURL))
 
 	router.GET(realtime.Path, gin.WrapH(a.hub))
-	fallbackHandler, err := buildFallbackHandler(a.config.WebDirectory)
+	applink.RegisterRoutes(router, a.config.AppLinks)
+	sitemap.RegisterRoutes(router, a.dependencies.DB, a.config.PublicURL)
+	operations := a.buildHandlers()
+	fallbackHandler, err := buildFallbackHandler(a.config.WebDirectory, linkpreview.Renderer{API: operations, PublicURL: a.config.PublicURL})
 	if err != nil {
 		return nil, err
 	}
 	router.NoRoute(fallbackHandler)
 
-	strictHandler := api.NewStrictHandlerWithOptions(a.buildHandlers(), []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
+	strictHandler := api.NewStrictHandlerWithOptions(operations, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  middleware.WriteBindingError,
 		HandlerErrorFunc:         middleware.WriteError,
 		ResponseErrorHandlerFunc: middleware.WriteError,
@@ -41,15 +48,15 @@ func (a *App) buildRouter() (*gin.Engine, error) {
 	api.RegisterHandlersWithOptions(apiRoutes, strictHandler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { middleware.WriteBindingError(c, err) },
 	})
-	return router, nil
+	return middleware.CompressResponses(router)
 }
 
 // buildFallbackHandler returns the handler of the requests that match no API route.
-func buildFallbackHandler(webDirectory string) (gin.HandlerFunc, error) {
+func buildFallbackHandler(webDirectory string, previews linkpreview.Renderer) (gin.HandlerFunc, error) {
 	if webDirectory == "" {
 		return rejectUnknownRoute, nil
 	}
-	webClient, err := webclient.NewHandler(webDirectory)
+	webClient, err := webclient.NewHandler(webDirectory, previews.RenderHead)
 	if err != nil {
 		return nil, err
 	}

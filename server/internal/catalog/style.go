@@ -102,6 +102,14 @@ func (s StyleSlugs) Names() []string {
 	return names
 }
 
+// Family returns the family of the first style, which selects the artwork.
+func (s StyleSlugs) Family() api.StyleFamily {
+	if len(s) == 0 {
+		return api.StyleFamilyMiscellaneous
+	}
+	return stylesBySlug[s[0]].family
+}
+
 // Value implements driver.Valuer.
 func (s StyleSlugs) Value() (driver.Value, error) {
 	return "," + strings.Join(s, ",") + ",", nil

@@ -59,7 +59,7 @@ func (f file) serveContent(writer http.ResponseWriter, request *http.Request, ca
 	header.Set("Cache-Control", cacheControl)
 	header.Set("Content-Type", f.contentType)
 	header.Set("ETag", selected.etag)
-	header.Add("Vary", "Accept-Encoding")
+	header.Set("Vary", "Accept-Encoding")
 	http.ServeContent(writer, request, "", time.Time{}, bytes.NewReader(selected.content))
 }
 

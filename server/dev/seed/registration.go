@@ -34,11 +34,16 @@ func listAttendees(firstIndex int) []attendee {
 	return attendees
 }
 
-// registerAttendees spreads the registrations from publication to the event's start or the first history entry.
+// registerAttendees spreads the registrations from publication until now, the event's start or its first history entry.
 func (s *seeder) registerAttendees(ctx context.Context, event createdEvent) error {
 	publishedAt := s.now.Add(-eventAge)
 	startAt := localtime.ResolveWallClock(s.resolveWallClock(event.sample.start), s.zone)
-	period := min(startAt.Sub(publishedAt), eventAge-history[0].age)
+	period := min(startAt.Sub(publishedAt), eventAge)
+	for _, entry := range history {
+		if entry.eventTitle == event.sample.title {
+			period = min(period, eventAge-entry.age)
+		}
+	}
 
 	attendees := listAttendees(len(s.eventsByTitle))[:event.sample.attendeeCount]
 	for index, dancer := range attendees {

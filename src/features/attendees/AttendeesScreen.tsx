@@ -7,6 +7,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {SignInPrompt} from '../../components/SignInPrompt';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useEnsureOnline} from '../../hooks/useEnsureOnline';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {ScreenProps} from '../../navigation/routes';
 import {mdiBullhornOutline} from '../../theme/icons.generated';
@@ -22,6 +23,7 @@ export function AttendeesScreen({navigation, route}: ScreenProps<'Attendees'>) {
   const {eventId} = route.params;
   const user = useCurrentUser();
   const isOnline = useIsOnline();
+  const ensureOnline = useEnsureOnline();
   const isDesktop = useIsDesktop();
   const query = useAttendees(eventId, {skip: !user});
   const {data, error} = query;
@@ -44,7 +46,7 @@ export function AttendeesScreen({navigation, route}: ScreenProps<'Attendees'>) {
       icon={mdiBullhornOutline}
       isCompact={isDesktop}
       isDimmed={!isOnline}
-      onPress={() => navigation.navigate('NotifyAttendees', {eventId})}
+      onPress={() => ensureOnline() && navigation.navigate('NotifyAttendees', {eventId})}
     />
   );
   const actions = (

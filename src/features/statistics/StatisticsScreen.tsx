@@ -35,6 +35,7 @@ export function StatisticsScreen({navigation, route}: ScreenProps<'Statistics'>)
     skip: !user,
     refetchOnMountOrArgChange: true,
   });
+  const isEmpty = query.currentData?.pages[0]?.items.length === 0;
   const setProfileId = (id?: string) => navigation.setParams({profileId: id});
 
   if (!user) {
@@ -57,7 +58,7 @@ export function StatisticsScreen({navigation, route}: ScreenProps<'Statistics'>)
   const actions = (
     <>
       {hasHeaderFilters && filters}
-      <CsvButton path="/statistics.csv" params={filter} />
+      {!isEmpty && <CsvButton path="/statistics.csv" params={filter} />}
     </>
   );
   const emptyState = (

@@ -20,7 +20,7 @@ import {GroupHeading} from './GroupHeading';
 import {NoAttendees} from './NoAttendees';
 
 /** In screen heights. */
-const RENDERED_WINDOW_SIZE = 7;
+const RENDERED_WINDOW_SIZE = 5;
 
 interface Props {
   event: EventDetail;
@@ -124,6 +124,6 @@ export function AttendeeList({event, registrations, query}: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg},
+  content: {flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.xl},
   header: {gap: spacing.md},
 });

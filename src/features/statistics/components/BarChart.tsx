@@ -1,12 +1,9 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Text} from '../../../components/Text';
-import {useFormatters} from '../../../i18n/formatters';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {getAxisMaximum, type ChartBar} from '../chartBars';
-
-const AXIS_LINE_HEIGHT = 14;
+import {AXIS_LINE_HEIGHT, DateAxis, ValueAxis} from './ChartAxes';
 
 interface Props {
   label: string;
@@ -18,24 +15,13 @@ interface Props {
 
 export function BarChart({label, bars, selectedBar, describeBar, onSelect}: Props) {
   const styles = useStyles();
-  const {formatDate, formatNumber} = useFormatters();
   const height = useIsDesktop() ? 170 : 120;
   const axisMaximum = getAxisMaximum(Math.max(...bars.map(bar => bar.viewCount)));
   const ticks = [axisMaximum, axisMaximum / 2, 0];
-  const labelledIndexes = [0, Math.floor(bars.length / 2), bars.length - 1];
-  const labelledBars = bars.filter((_bar, index) => labelledIndexes.includes(index));
-
-  const renderAxisLabel = (text: string) => (
-    <Text key={text} variant="secondary" maxFontSizeMultiplier={1.3} style={styles.axisLabel}>
-      {text}
-    </Text>
-  );
 
   return (
     <View style={styles.chart}>
-      <View aria-hidden style={[styles.valueAxis, {height}]}>
-        {ticks.map(tick => renderAxisLabel(formatNumber(tick)))}
-      </View>
+      <ValueAxis ticks={ticks} height={height} />
       <View style={styles.plot}>
         <View style={{height}}>
           <View style={[styles.layer, styles.grid]}>
@@ -66,9 +52,7 @@ export function BarChart({label, bars, selectedBar, describeBar, onSelect}: Prop
             ))}
           </View>
         </View>
-        <View aria-hidden style={[styles.dateAxis, bars.length === 1 && styles.centered]}>
-          {labelledBars.map(bar => renderAxisLabel(formatDate(bar.startDate, 'short')))}
-        </View>
+        <DateAxis bars={bars} />
       </View>
     </View>
   );
@@ -77,10 +61,6 @@ export function BarChart({label, bars, selectedBar, describeBar, onSelect}: Prop
 const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
     chart: {flexDirection: 'row', gap: spacing.sm},
-    valueAxis: {justifyContent: 'space-between'},
-    dateAxis: {flexDirection: 'row', justifyContent: 'space-between'},
-    centered: {justifyContent: 'center'},
-    axisLabel: {fontSize: 11, lineHeight: AXIS_LINE_HEIGHT},
     plot: {flex: 1},
     // The inset puts each grid line level with the middle of its label.
     layer: {

@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
   flexible: {flex: 1},
   counts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: 2},
   count: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  percentage: {minWidth: 44},
+  percentage: {minWidth: 50},
 });

@@ -129,3 +129,11 @@ func TestFeedKeepsEventsForNinetyDays(t *testing.T) {
 
 	assert.Equal(t, "20270209T180000Z", fetchOnlyEntry(server, "/schools/"+*series.SchoolID+"/calendar.ics")["DTSTART"])
 }
+
+func TestFeedWithoutEventsHasNameAndComponent(t *testing.T) {
+	server := apitest.NewServer(t)
+
+	file := string(server.NewGuest().Get("/schools/" + server.NewUser().CreateSchool().ID + "/calendar.ics").RequireSuccess().Body)
+
+	assert.Subset(t, strings.Split(file, "\r\n"), []string{"X-WR-CALNAME:Studio Ritem", "REFRESH-INTERVAL;VALUE=DURATION:PT1H", "BEGIN:VTIMEZONE"})
+}

@@ -59,7 +59,7 @@ func splitLocation(location string) (venue, address string) {
 	if venue, address, hasLineBreak := strings.Cut(location, "\n"); hasLineBreak {
 		return venue, strings.ReplaceAll(strings.TrimSpace(address), "\n", ", ")
 	}
-	venue, address, _ = strings.Cut(location, ", ")
+	venue, address, _ = strings.Cut(strings.Join(strings.Fields(location), " "), ", ")
 	return venue, address
 }
 

@@ -12,6 +12,7 @@ import (
 func TestImportSplitsLocationIntoVenueAndAddress(t *testing.T) {
 	for location, expected := range map[string][]string{
 		``:                                   {"Ljubljana", ""},
+		"Kino\u00a0Šiška,\u00a0Trg 3":        {"Kino Šiška", "Trg 3"},
 		`Kino Šiška`:                         {"Kino Šiška", ""},
 		`Kino Šiška\, Trg 3\, Ljubljana`:     {"Kino Šiška", "Trg 3, Ljubljana"},
 		`Kino\, dvorana 2\nTrg 3\nLjubljana`: {"Kino, dvorana 2", "Trg 3, Ljubljana"},

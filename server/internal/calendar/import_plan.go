@@ -64,6 +64,7 @@ func (h *Handler) planImport(ctx context.Context, file []byte, defaults importDe
 			return importPlan{}, apperror.BadRequest(api.ErrorCodeInvalidCalendar, "expanding the recurrence rules takes more than %s", decodeTimeout)
 		}
 	}
+	slices.SortStableFunc(plan.items, func(a, b importItem) int { return a.occurrences[0].StartAt.Compare(b.occurrences[0].StartAt) })
 	return plan, nil
 }
 

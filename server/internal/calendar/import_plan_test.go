@@ -49,3 +49,9 @@ func TestImportRejectsMoreThanFiveHundredEntries(t *testing.T) {
 	assert.Equal(t, new(500), body.Details.Limit)
 	assert.Zero(t, importer.Server.CountRows("events"))
 }
+
+func TestPreviewSortsItemsByFirstStart(t *testing.T) {
+	preview := newPreviewer(t).importEvents(buildEvent(), buildEvent("UID:earlier", "SUMMARY:Earlier", "DTSTART:20270120T190000"))
+
+	assert.Equal(t, "Earlier", preview.Items[0].Title)
+}

@@ -62,11 +62,22 @@ func (f Feed) Encode() (*bytes.Buffer, error) {
 	for _, entry := range f.Entries {
 		calendar.AddVEvent(entry.buildComponent())
 	}
+	// RFC 5545 requires at least one component.
+	if len(f.Entries) == 0 {
+		addUTCZone(calendar)
+	}
 	var content bytes.Buffer
 	if err := calendar.SerializeTo(&content, ics.WithNewLineWindows); err != nil {
 		return nil, fmt.Errorf("encode calendar: %w", err)
 	}
 	return &content, nil
+}
+
+func addUTCZone(calendar *ics.Calendar) {
+	standardTime := calendar.AddTimezone("UTC").AddStandard()
+	standardTime.SetProperty(ics.ComponentPropertyDtStart, "19700101T000000")
+	standardTime.SetProperty(ics.ComponentProperty(ics.PropertyTzoffsetfrom), "+0000")
+	standardTime.SetProperty(ics.ComponentProperty(ics.PropertyTzoffsetto), "+0000")
 }
 
 func (e FeedEntry) buildComponent() *ics.VEvent {

@@ -31,7 +31,7 @@ func parseCalendar(file io.Reader) (*ics.Calendar, error) {
 	case err != nil:
 		return nil, fmt.Errorf("the calendar is incomplete or malformed: %w", err)
 	case !parser.hasCalendar:
-		return nil, errors.New("the file is not an iCalendar file: it has no line BEGIN:VCALENDAR")
+		return nil, errors.New("the file is not an iCalendar file: it has no line BEGIN:VCALENDAR that ends in CRLF or LF")
 	case parser.isInCalendar:
 		return nil, errors.New("the calendar is incomplete: it has no line END:VCALENDAR")
 	default:

@@ -112,7 +112,9 @@ func buildPeriod(start dateTime, wallClockLength, exactLength time.Duration) per
 // alignWithSeries returns the wall-clock start that an EXDATE, RDATE or RECURRENCE-ID names in a
 // series. If the value or the series is all-day, only the value's local date counts.
 func alignWithSeries(value, seriesStart dateTime) time.Time {
-	if !seriesStart.isDate || value.zone == time.UTC && !value.wallClock.Equal(localtime.GetDate(value.wallClock)) {
+	// In an all-day series, a UTC time such as 23:00 stands for local midnight.
+	isLocalMidnightInUTC := value.zone == time.UTC && !value.wallClock.Equal(localtime.GetDate(value.wallClock))
+	if !seriesStart.isDate || isLocalMidnightInUTC {
 		value = value.convertToZone(seriesStart.zone)
 	}
 	if !value.isDate && !seriesStart.isDate {

@@ -10,7 +10,11 @@ import (
 	"korak/server/internal/localtime"
 )
 
-const maxRuleCount = 4
+// These bound the time and memory that one component can take.
+const (
+	maxRuleCount   = 4
+	maxPeriodCount = 10_000
+)
 
 // recurrenceSet holds the periods of a component by their wall-clock start.
 type recurrenceSet map[time.Time]period
@@ -29,7 +33,7 @@ func (d decoder) expandRecurrence(component *ics.VEvent, first period) (recurren
 	}
 	for text, zoneID := range iterateTimeValues(component, ics.ComponentPropertyRdate) {
 		added, err := d.parseAddedPeriod(text, zoneID, first)
-		if err != nil {
+		if err != nil || len(periods) >= maxPeriodCount {
 			return nil, errInvalidRecurrence
 		}
 		periods[added.start.wallClock] = added

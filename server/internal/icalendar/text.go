@@ -2,6 +2,7 @@ package icalendar
 
 import (
 	"cmp"
+	"fmt"
 	"html"
 	"regexp"
 	"strings"
@@ -10,6 +11,9 @@ import (
 	ics "github.com/arran4/golang-ical"
 	"github.com/k3a/html2text"
 )
+
+// maxRawDescriptionLength bounds the time to convert HTML, and leaves ample room for markup.
+const maxRawDescriptionLength = 500_000
 
 // Only known tags mark a description as HTML, because html2text cuts plain text such as "Age <12".
 var (
@@ -44,7 +48,7 @@ func (t Text) convertToPlainText() (Text, error) {
 	}
 	return Text{
 		Title:       cleanTitle(t.Title),
-		Description: removeControlCharacters(convertDescription(t.Description)),
+		Description: removeControlCharacters(convertDescription(fmt.Sprintf("%.*s", maxRawDescriptionLength, t.Description))),
 		Location:    removeControlCharacters(decodeEntities(t.Location)),
 		URL:         strings.ToValidUTF8(t.URL, ""),
 	}, nil

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../components/Button';
 import {Logo} from '../components/Logo';
 import {Text} from '../components/Text';
@@ -26,9 +27,15 @@ export function Sidebar({currentRouteName}: {currentRouteName?: string}) {
   const {t} = useTranslation('navigation');
   const styles = useStyles();
   const navigation = useNavigation();
+  const {top, bottom} = useSafeAreaInsets();
+  const padding = {paddingTop: top + spacing.xl, paddingBottom: bottom + spacing.xl};
 
   return (
-    <ScrollView role="navigation" style={styles.sidebar} contentContainerStyle={styles.content}>
+    <ScrollView
+      role="navigation"
+      style={styles.sidebar}
+      contentContainerStyle={[styles.content, padding]}
+    >
       <View style={styles.brand}>
         <Logo size={36} />
         <Text variant="sheetTitle">Korak</Text>
@@ -80,7 +87,6 @@ const useStyles = createThemedStyles(({colors}) =>
       flexGrow: 1,
       gap: spacing.xs,
       paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.xl,
     },
     brand: {
       flexDirection: 'row',

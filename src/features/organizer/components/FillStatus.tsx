@@ -8,7 +8,7 @@ import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme/tokens';
 
 /** On desktop the statuses of all rows line up in a column of this width. */
-export const STATUS_COLUMN_WIDTH = 280;
+export const STATUS_COLUMN_WIDTH = '32%';
 
 export function isWithoutRegistration({event, counts}: ManagedEvent): boolean {
   return event.status === 'published' && !event.registrationOpen && counts.confirmedCount === 0;

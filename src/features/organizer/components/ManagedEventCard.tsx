@@ -49,34 +49,36 @@ export const ManagedEventCard = memo(function ManagedEventCardView({
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        aria-expanded={seriesId ? isExpanded : undefined}
-        onPress={seriesId ? () => setIsExpanded(!isExpanded) : openEvent}
-        style={[styles.summary, isDesktop && styles.desktopSummary]}
-      >
-        <View style={[styles.heading, isDesktop && styles.desktopHeading]}>
-          <EventThumbnail event={event} size={THUMBNAIL_SIZE} />
-          <View style={styles.text}>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {event.title}
-            </Text>
-            <Text variant="secondary" numberOfLines={2}>
-              {subtitle.filter(Boolean).join(' · ')}
-            </Text>
+      <View>
+        <Touchable
+          aria-expanded={seriesId ? isExpanded : undefined}
+          onPress={seriesId ? () => setIsExpanded(!isExpanded) : openEvent}
+          style={[styles.summary, isDesktop && styles.desktopSummary]}
+        >
+          <View style={[styles.heading, isDesktop && styles.desktopHeading]}>
+            <EventThumbnail event={event} size={THUMBNAIL_SIZE} />
+            <View style={styles.text}>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {event.title}
+              </Text>
+              <Text variant="secondary" numberOfLines={2}>
+                {subtitle.filter(Boolean).join(' · ')}
+              </Text>
+            </View>
+            {isDesktop && seriesBadge}
           </View>
-          {isDesktop && seriesBadge}
-        </View>
-        <FillStatus
-          item={item}
-          trailing={!isDesktop && seriesBadge}
-          style={isDesktop && styles.desktopStatus}
+          <FillStatus
+            item={item}
+            trailing={!isDesktop && seriesBadge}
+            style={isDesktop && styles.desktopStatus}
+          />
+        </Touchable>
+        <MenuButton
+          itemName={event.title}
+          onPress={() => onOpenMenu(item)}
+          style={[styles.menuButton, isDesktop && styles.desktopMenuButton]}
         />
-      </Touchable>
-      <MenuButton
-        itemName={event.title}
-        onPress={() => onOpenMenu(item)}
-        style={styles.menuButton}
-      />
+      </View>
       {seriesId !== undefined && isExpanded && (
         <OccurrenceList period={period} seriesId={seriesId} onOpenMenu={onOpenMenu} />
       )}
@@ -93,9 +95,10 @@ const styles = StyleSheet.create({
     paddingRight: sizes.touchTarget + spacing.sm,
   },
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.xl},
-  desktopHeading: {flex: 1},
+  desktopHeading: {flex: 1, paddingRight: spacing.sm},
   desktopStatus: {width: STATUS_COLUMN_WIDTH},
   text: {flex: 1},
   // A sibling of the summary, because one button must not contain another.
   menuButton: {position: 'absolute', top: spacing.lg, right: 0},
+  desktopMenuButton: {top: '50%', marginTop: -sizes.touchTarget / 2},
 });

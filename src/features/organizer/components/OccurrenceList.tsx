@@ -90,9 +90,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingLeft: CARD_PADDING,
   },
-  desktopLink: {paddingLeft: CARD_PADDING + THUMBNAIL_SIZE + spacing.md, paddingRight: spacing.sm},
+  desktopLink: {paddingRight: spacing.sm},
   start: {minWidth: 124},
-  desktopStart: {flex: 1},
+  desktopStart: {flex: 1, paddingLeft: THUMBNAIL_SIZE + spacing.md},
   status: {flexGrow: 1, flexShrink: 1},
   desktopStatus: {width: STATUS_COLUMN_WIDTH},
 });

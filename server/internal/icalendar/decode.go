@@ -2,8 +2,6 @@ package icalendar
 
 import (
 	"cmp"
-	"crypto/sha256"
-	"fmt"
 	"io"
 	"iter"
 	"slices"
@@ -107,16 +105,13 @@ func (d decoder) decodeGroup(source group) []Entry {
 
 // selectInstances returns the instances that the options ask for, by start, and whether later ones exist.
 func (d decoder) selectInstances(source group, instances map[time.Time]instance) (selected []selectedInstance, isTruncated bool) {
-	groupKey, isSeries := fmt.Sprintf("%.16x", sha256.Sum256([]byte(source.id))), source.isSeries()
+	keys := newKeyBuilder(source, instances)
 	for originalStart, candidate := range instances {
 		startAt, endAt := candidate.resolveInstants()
 		if !startAt.Before(d.Until) {
 			isTruncated = true
 		} else if endAt.After(d.From) {
-			occurrence := Occurrence{Key: groupKey, StartAt: startAt, EndAt: endAt}
-			if isSeries {
-				occurrence.Key += "/" + originalStart.Format(dateTimeLayout)
-			}
+			occurrence := Occurrence{Key: keys.buildKey(originalStart), StartAt: startAt, EndAt: endAt}
 			selected = append(selected, selectedInstance{instance: candidate, Occurrence: occurrence})
 		}
 	}

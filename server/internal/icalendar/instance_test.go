@@ -77,3 +77,17 @@ func TestEventsWithoutDistinctUIDsGetDistinctKeys(t *testing.T) {
 		assert.NotEqual(t, entries[0].Occurrences[0].Key, entries[1].Occurrences[0].Key)
 	}
 }
+
+func TestSeriesAtAnotherTimeKeepsItsKeys(t *testing.T) {
+	original := decodeOnlyEntry(t, weeklyMaster)
+
+	moved := decodeOnlyEntry(t, buildEvent("RRULE:FREQ=WEEKLY;COUNT=3", "DTSTART:20270202T200000"))
+
+	assert.Equal(t, original.Occurrences[1].Key, moved.Occurrences[1].Key)
+}
+
+func TestOccurrencesOnOneDateGetDistinctKeys(t *testing.T) {
+	entry := decodeOnlyEntry(t, buildEvent("RDATE:20270202T210000"))
+
+	assert.NotEqual(t, entry.Occurrences[0].Key, entry.Occurrences[1].Key)
+}

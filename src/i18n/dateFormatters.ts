@@ -10,6 +10,7 @@ import {
   getTimeOfDay,
   getToday,
   getWallClockAt,
+  isAllDayEvent,
   isMultiDayEvent,
 } from '../utils/wallClock';
 import {i18n} from '.';
@@ -39,12 +40,6 @@ function formatTime(time: string): string {
   return `${getTimeOfDay(time)} ${formatZoneLabel(time)}`.trim();
 }
 
-/** `11:00 – 14:00` */
-function formatTimeRange(startAt: string, endAt: string): string {
-  const sharesLabel = formatZoneLabel(startAt) === formatZoneLabel(endAt);
-  return `${sharesLabel ? getTimeOfDay(startAt) : formatTime(startAt)} – ${formatTime(endAt)}`;
-}
-
 /**
  * Each formatter takes an RFC 3339 time, a wall-clock time or a local date, and shows the wall
  * clock written in it. For an instant without a venue, pass `getWallClockAt(instant)`.
@@ -59,6 +54,20 @@ export function createDateFormatters(language: Language) {
     const isCurrentYear = time.slice(0, 4) === getToday().slice(0, 4);
     const date = parseISO(getLocalDate(time));
     return format(date, isCurrentYear ? pattern : patternWithYear, {locale: dateLocale});
+  }
+
+  /** `19:00` or `All day` */
+  function formatStartTime(startAt: string, endAt: string): string {
+    return isAllDayEvent(startAt, endAt) ? t('allDay') : formatTime(startAt);
+  }
+
+  /** `11:00 – 14:00` or `All day` */
+  function formatTimeRange(startAt: string, endAt: string): string {
+    if (isAllDayEvent(startAt, endAt)) {
+      return t('allDay');
+    }
+    const sharesLabel = formatZoneLabel(startAt) === formatZoneLabel(endAt);
+    return `${sharesLabel ? getTimeOfDay(startAt) : formatTime(startAt)} – ${formatTime(endAt)}`;
   }
 
   /** `Sun 10 Jan, 11:00` */
@@ -83,9 +92,12 @@ export function createDateFormatters(language: Language) {
 
   /** `Sat 9 Jan, 21:00 – 02:00` or `Fri 22 Jan, 18:00 – Sun 24 Jan, 20:00` */
   function formatDateTimeRange(startAt: string, endAt: string): string {
-    return isMultiDayEvent(startAt, endAt)
-      ? `${formatDateTime(startAt)} – ${formatDateTime(endAt)}`
-      : `${formatDate(startAt)}, ${formatTimeRange(startAt, endAt)}`;
+    if (!isMultiDayEvent(startAt, endAt)) {
+      return `${formatDate(startAt)}, ${formatTimeRange(startAt, endAt)}`;
+    }
+    return isAllDayEvent(startAt, endAt)
+      ? `${formatDate(startAt)} – ${formatDate(getLastEventDate(startAt, endAt))}`
+      : `${formatDateTime(startAt)} – ${formatDateTime(endAt)}`;
   }
 
   /** `Yesterday`, `Today` or `Tomorrow`, or else the date in `style`. */
@@ -118,6 +130,7 @@ export function createDateFormatters(language: Language) {
   return {
     formatZoneLabel,
     formatTime,
+    formatStartTime,
     formatTimeRange,
     formatDate,
     formatDateTime,

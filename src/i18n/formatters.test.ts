@@ -72,3 +72,10 @@ it.each([
 ])('%s(%d) gives %s in English and %s in Slovenian', (name, value, expectedEn, expectedSl) => {
   expect([en[name](value), sl[name](value)]).toEqual([expectedEn, expectedSl]);
 });
+
+it.each([
+  ['2027-02-06T00:00:00+01:00', 'Fri 5 Feb, All day'],
+  ['2027-02-08T00:00:00+01:00', 'Fri 5 Feb – Sun 7 Feb'],
+])('shows no times for an all-day event that ends at %s', (endAt, expected) => {
+  expect(en.formatDateTimeRange('2027-02-05T00:00:00+01:00', endAt)).toBe(expected);
+});

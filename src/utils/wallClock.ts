@@ -80,3 +80,7 @@ export function getLastEventDate(startAt: string, endAt: string): LocalDate {
 export function isMultiDayEvent(startAt: string, endAt: string): boolean {
   return getLastEventDate(startAt, endAt) > getLocalDate(startAt);
 }
+
+export function isAllDayEvent(startAt: string, endAt: string): boolean {
+  return getTimeOfDay(startAt) === '00:00' && getTimeOfDay(endAt) === '00:00';
+}

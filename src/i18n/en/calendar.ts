@@ -43,7 +43,7 @@ export default {
   },
   file: {
     choose: 'Choose a calendar file',
-    hint: 'An .ics file of up to {{limit}} MB. We import its next 12 months.',
+    hint: 'An .ics file of up to {{limit}} MB.\nWe import its next 12 months.',
     change: 'Choose another file',
     required: 'Choose the file to import.',
     isArchive: 'Unzip this archive first, then choose the .ics file inside it.',
@@ -126,7 +126,7 @@ export default {
     publish: 'Publish now',
     review: 'Review in Drafts',
     registrationHint:
-      'Imported events start without registration. Edit one to open it, before or after publishing.',
+      'Imported events start without registration. To take registrations, turn them on in each event.',
   },
   publish: {
     title_one: 'Publish {{count}} event?',

@@ -40,6 +40,7 @@ export default {
     clear: 'Clear: {{label}}',
   },
   time: {
+    allDay: 'All day',
     today: 'Today',
     tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',

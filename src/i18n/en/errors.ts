@@ -36,7 +36,7 @@ export default {
     image_too_large: 'This photo is too large.',
     invalid_coordinates:
       "We couldn't find a location in that. Paste coordinates like 46.0569, 14.5058.",
-    invalid_calendar: "This file isn't a calendar. Choose an .ics file.",
+    invalid_calendar: "This file isn't a calendar, or it's damaged. Choose an .ics file.",
     too_many_entries: 'This calendar has too many upcoming events.',
     invalid_link: "This link isn't valid or has expired.",
   },

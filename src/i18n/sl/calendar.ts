@@ -44,7 +44,7 @@ export default {
   },
   file: {
     choose: 'Izberi datoteko koledarja',
-    hint: 'Datoteka .ics, velika do {{limit}} MB. Uvozimo naslednjih 12 mesecev.',
+    hint: 'Datoteka .ics, velika do {{limit}} MB.\nUvozimo naslednjih 12 mesecev.',
     change: 'Izberi drugo datoteko',
     required: 'Izberi datoteko za uvoz.',
     isArchive: 'Arhiv najprej razširi, nato izberi datoteko .ics v njem.',

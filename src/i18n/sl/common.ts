@@ -40,6 +40,7 @@ export default {
     clear: 'Počisti: {{label}}',
   },
   time: {
+    allDay: 'Ves dan',
     today: 'Danes',
     tomorrow: 'Jutri',
     yesterday: 'Včeraj',

@@ -36,7 +36,7 @@ export default {
     image_too_large: 'Fotografija je prevelika.',
     invalid_coordinates:
       'V tem besedilu ne najdemo lokacije. Prilepi koordinate, npr. 46.0569, 14.5058.',
-    invalid_calendar: 'Ta datoteka ni koledar. Izberi datoteko .ics.',
+    invalid_calendar: 'Ta datoteka ni koledar ali pa je poškodovana. Izberi datoteko .ics.',
     too_many_entries: 'V koledarju je preveč prihajajočih dogodkov.',
     invalid_link: 'Povezava ni veljavna ali pa je potekla.',
   },

@@ -106,6 +106,6 @@ const useStyles = createThemedStyles(({colors}) =>
       paddingHorizontal: spacing.md,
       borderRadius: radius.thumbnail,
     },
-    dates: {gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md},
+    dates: {gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs},
   }),
 );

@@ -29,6 +29,11 @@ it.each([
   ['11:00 · Workshop', false, {}],
   ['Sun 11:00 · Workshop', true, {}],
   [
+    'All day · Workshop',
+    false,
+    {startAt: '2027-02-07T00:00:00+01:00', endAt: '2027-02-08T00:00:00+01:00'},
+  ],
+  [
     '7 Feb 11:00 · Workshop',
     true,
     {startAt: '2027-02-07T11:00:00+01:00', endAt: '2027-02-07T12:00:00+01:00'},

@@ -34,7 +34,7 @@ function formatSchedule({event, showsDate}: Props, formatters: Formatters): stri
   if (isMultiDayEvent(startAt, endAt)) {
     return formatters.formatEventDates(startAt, endAt);
   }
-  const time = formatters.formatTime(startAt);
+  const time = formatters.formatStartTime(startAt, endAt);
   if (!showsDate) {
     return time;
   }

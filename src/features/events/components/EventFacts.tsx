@@ -8,7 +8,7 @@ import {
   mdiMapMarkerOutline,
   mdiTagOutline,
 } from '../../../theme/icons.generated';
-import {isMultiDayEvent} from '../../../utils/wallClock';
+import {isAllDayEvent, isMultiDayEvent} from '../../../utils/wallClock';
 import {useIsPriceBesideAction} from '../pricePlacement';
 import {useEventLinks} from '../useEventLinks';
 import {RowLink} from './RowLink';
@@ -27,7 +27,9 @@ export function EventFacts({event, detail}: {event: EventCard; detail?: EventDet
   const schedule = isMultiDayEvent(startAt, endAt)
     ? {
         title: formatters.formatEventDates(startAt, endAt),
-        subtitle: `${formatters.formatDateTime(startAt)} –\n${formatters.formatDateTime(endAt)}`,
+        subtitle: isAllDayEvent(startAt, endAt)
+          ? t('common:time.allDay')
+          : `${formatters.formatDateTime(startAt)} –\n${formatters.formatDateTime(endAt)}`,
       }
     : {
         title: formatters.formatDate(startAt, 'long'),

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {flattenPagesBy} from '../../../api/pagination';
 import type {Statistics} from '../../../api/schema';
 import type {DateRange} from '../../../components/DateRangeChip';
@@ -26,7 +25,6 @@ interface Props {
 export function StatisticsList({query, range, emptyState}: Props) {
   const {t} = useTranslation('statistics');
   const isDesktop = useIsDesktop();
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const firstPage = query.currentData?.pages[0];
   const events = flattenPagesBy(query.currentData, event => event.eventId);
 
@@ -56,7 +54,6 @@ export function StatisticsList({query, range, emptyState}: Props) {
       header={header}
       emptyState={emptyState}
       skeleton={<StatisticsSkeleton />}
-      contentContainerStyle={{paddingBottom}}
     />
   );
 }

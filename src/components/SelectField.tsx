@@ -1,9 +1,10 @@
-import type {Ref} from 'react';
-import {StyleSheet, type ViewInstance} from 'react-native';
+import {useContext, useImperativeHandle, useRef, type Ref} from 'react';
+import {Platform, StyleSheet, type ViewInstance} from 'react-native';
 import {mdiChevronDown} from '../theme/icons.generated';
 import {spacing} from '../theme/tokens';
 import {FormField, type FormFieldProps} from './FormField';
 import {Icon} from './Icon';
+import {ScrollToFieldContext} from './scrollToFieldContext';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useInputFrameStyles} from './useInputFrameStyles';
@@ -16,7 +17,7 @@ interface Props extends Pick<FormFieldProps, 'hint' | 'error' | 'style'> {
   icon?: string;
   hasChevron?: boolean;
   onPress: () => void;
-  ref?: Ref<ViewInstance>;
+  ref?: Ref<{focus: () => void}>;
 }
 
 /** A button that looks like an input and opens a picker. */
@@ -32,11 +33,23 @@ export function SelectField({
   const frameStyles = useInputFrameStyles();
   const {label, error} = fieldProps;
   const text = value || placeholder;
+  const buttonRef = useRef<ViewInstance>(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+
+  useImperativeHandle(ref, () => ({
+    focus() {
+      buttonRef.current?.focus();
+      // A phone scrolls to a focused text input, but not to a focused button.
+      if (Platform.OS !== 'web' && buttonRef.current) {
+        scrollToField?.(buttonRef.current);
+      }
+    },
+  }));
 
   return (
     <FormField {...fieldProps}>
       <Touchable
-        ref={ref}
+        ref={buttonRef}
         aria-label={text ? `${label}: ${text}` : label}
         onPress={() => onPress()}
         style={[frameStyles.frame, Boolean(error) && frameStyles.invalid]}

@@ -90,7 +90,7 @@ export function DateField({
             onKeyUp={event => event.key === 'Tab' && setFocusState('typing')}
             onMouseDown={isTyping ? undefined : focusFirstSegment}
             onClick={isTyping ? undefined : event => event.currentTarget.showPicker()}
-            style={isTyping ? inputStyle : transparentInputStyle}
+            style={isTyping ? {...inputStyle, color: colors.text} : transparentInputStyle}
           />
         </View>
         {isClearable && value !== '' && (

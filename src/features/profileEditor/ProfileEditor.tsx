@@ -1,9 +1,7 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
-import {FormProvider, useForm, type FieldErrors} from 'react-hook-form';
+import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {ScrollViewInstance} from 'react-native';
 import type {ProfileKind} from '../../api/schema';
 import {ActionBar} from '../../components/ActionBar';
 import {Button} from '../../components/Button';
@@ -39,7 +37,6 @@ export function ProfileEditor({title, kind, profileId, defaultValues}: Props) {
   const showErrorToast = useErrorToast();
   const runGuardedAction = useGuardedAction();
   const saveProfile = useSaveProfile(kind, profileId);
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const form = useForm<ProfileValues>({resolver: yupResolver(profileSchema), defaultValues});
   const {isDirty, isSubmitting} = form.formState;
   const photoUpload = usePhotoUpload(path => form.setValue('photoUrl', path, {shouldDirty: true}));
@@ -72,20 +69,13 @@ export function ProfileEditor({title, kind, profileId, defaultValues}: Props) {
     }
   }
 
-  // A phone scrolls to a focused text input, but not to a focused picker.
-  function revealPickerErrors(errors: FieldErrors<ProfileValues>) {
-    if (errors.styles || errors.city) {
-      scrollViewRef.current?.scrollTo({y: 0, animated: false});
-    }
-  }
-
   const footer = (
     <ActionBar>
       <Button
         label={profileId ? t('common:save') : t('create')}
         isLoading={isSubmitting}
         isDimmed={!isOnline}
-        onPress={form.handleSubmit(submitValues, revealPickerErrors)}
+        onPress={form.handleSubmit(submitValues)}
       />
     </ActionBar>
   );
@@ -95,7 +85,6 @@ export function ProfileEditor({title, kind, profileId, defaultValues}: Props) {
       <FormScreen
         header={<ScreenHeader title={title} onBack={navigation.goBack} />}
         footer={footer}
-        scrollViewRef={scrollViewRef}
       >
         <ProfileFields kind={kind} photoUpload={photoUpload} />
         {profileId ? (

@@ -1,7 +1,7 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {useImperativeHandle, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Platform, StyleSheet, View, type ViewInstance} from 'react-native';
+import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ModalSheet} from '../../components/ModalSheet';
 import {SelectField} from '../../components/SelectField';
@@ -15,8 +15,6 @@ export function DateField({label, hint, error, isClearable, ref, ...pickerProps}
   const {t} = useTranslation();
   const {text, placeholder, icon} = useDateFieldDisplay(mode, value);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const fieldRef = useRef<ViewInstance>(null);
-  useImperativeHandle(ref, () => ({focus: () => fieldRef.current?.focus()}), []);
 
   function openPicker() {
     Keyboard.dismiss();
@@ -35,7 +33,7 @@ export function DateField({label, hint, error, isClearable, ref, ...pickerProps}
   return (
     <View>
       <SelectField
-        ref={fieldRef}
+        ref={ref}
         label={label}
         hint={hint}
         error={error}

@@ -2,6 +2,7 @@
 package smtptest
 
 import (
+	"context"
 	"io"
 	"log"
 	"net"
@@ -25,9 +26,11 @@ type Options struct {
 	Password string
 	// DisconnectsAfterMessage closes the connection after accepting a message, without waiting for QUIT.
 	DisconnectsAfterMessage bool
+	// OnMessage, when set, receives each accepted message, one at a time.
+	OnMessage func(message Message)
 }
 
-// Server is an unencrypted SMTP server that stops when its test ends.
+// Server is an unencrypted SMTP server.
 type Server struct {
 	Host    string
 	Port    int
@@ -38,11 +41,20 @@ type Server struct {
 	recipientError *smtp.SMTPError
 }
 
-// NewServer starts a Server on a free port.
+// NewServer starts a Server that stops when the test ends.
 func NewServer(t testing.TB, options Options) *Server {
 	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	server, err := StartServer(t.Context(), options)
 	require.NoError(t, err)
+	return server
+}
+
+// StartServer starts a Server on a free port. It stops when ctx ends.
+func StartServer(ctx context.Context, options Options) (*Server, error) {
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	if err != nil {
+		return nil, err
+	}
 	server := &Server{Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, options: options}
 
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
@@ -51,12 +63,12 @@ func NewServer(t testing.TB, options Options) *Server {
 	smtpServer.AllowInsecureAuth = true
 	smtpServer.ErrorLog = log.New(io.Discard, "", 0)
 	go func() { _ = smtpServer.Serve(listener) }()
-	t.Cleanup(func() {
+	context.AfterFunc(ctx, func() {
 		_ = smtpServer.Close()
 		// Close misses a listener that Serve has not registered yet.
 		_ = listener.Close()
 	})
-	return server
+	return server, nil
 }
 
 // NewMailer returns the production mailer, configured for this server.

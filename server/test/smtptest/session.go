@@ -54,6 +54,9 @@ func (s *session) Data(reader io.Reader) error {
 	s.server.mutex.Lock()
 	defer s.server.mutex.Unlock()
 	s.server.messages = append(s.server.messages, message)
+	if s.server.options.OnMessage != nil {
+		s.server.options.OnMessage(message)
+	}
 	return nil
 }
 

@@ -50,13 +50,26 @@ function createUser(serverUrl, email, token) {
     });
 
   /** Without `schoolId` or `teacherIds` in `fields`, a new school hosts the event. */
-  async function publishEvent(fields = {}) {
+  async function createDraft(fields = {}) {
     const host = fields.schoolId || fields.teacherIds ? {} : {schoolId: (await createSchool()).id};
-    const draft = await sendRequest('POST', '/events', {...DEFAULT_EVENT, ...host, ...fields});
+    return sendRequest('POST', '/events', {...DEFAULT_EVENT, ...host, ...fields});
+  }
+
+  async function publishEvent(fields) {
+    const draft = await createDraft(fields);
     return sendRequest('POST', `/events/${draft.id}/publish`);
   }
 
-  return {email, token, sendRequest, createSchool, createTeacher, publishEvent, registerForEvent};
+  return {
+    email,
+    token,
+    sendRequest,
+    createSchool,
+    createTeacher,
+    createDraft,
+    publishEvent,
+    registerForEvent,
+  };
 }
 
 /** Arranges a test's starting state over HTTP. */

@@ -5,6 +5,8 @@ import {i18n} from '../i18n';
 import {countCharacters} from '../utils/text';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/;
+// The scheme is optional because the server adds https to an address without one.
+const WEBSITE_PATTERN = /^(https?:\/\/)?[^\s/:@?#.]+(\.[^\s/:@?#.]+)+(:\d+)?([/?#]\S*)?$/i;
 
 /** Returns a yup message that is translated at validation time, so a schema can be a constant. */
 export function createFieldMessage(code: FieldErrorCode, limit?: number) {
@@ -31,6 +33,11 @@ export function createEmailSchema() {
     message: () => i18n.t('errors:field.email'),
   });
 }
+
+export const websiteSchema = createTextSchema({max: 2000}).matches(WEBSITE_PATTERN, {
+  excludeEmptyString: true,
+  message: () => i18n.t('profileEditor:website.invalid'),
+});
 
 /** An optional whole number, as the text that was typed. */
 export function createIntegerTextSchema({min, max}: {min: number; max: number}) {

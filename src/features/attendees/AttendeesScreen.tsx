@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ActionBar} from '../../components/ActionBar';
 import {Button} from '../../components/Button';
+import {CsvButton} from '../../components/CsvButton';
 import {QueryErrorState} from '../../components/QueryErrorState';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -15,7 +16,6 @@ import {useIsDesktop} from '../../theme/useIsDesktop';
 import {getEventPath} from '../events/api';
 import {AttendeeList} from './components/AttendeeList';
 import {AttendeesSkeleton} from './components/AttendeesSkeleton';
-import {CsvButton} from './components/CsvButton';
 import {useAttendees} from './useAttendees';
 
 export function AttendeesScreen({navigation, route}: ScreenProps<'Attendees'>) {

@@ -5,7 +5,7 @@ import type {EventLevel, EventType, Profile, ProfileCard} from '../../api/schema
 import {useErrorToast} from '../../hooks/useErrorToast';
 import {i18n} from '../../i18n';
 import type {PickedFile} from '../../services/types';
-import {stylesSchema} from '../profileEditor/sharedSchemas';
+import {stylesSchema} from '../catalog/stylesSchema';
 import {useLazyGetProfileQuery} from '../profiles/api';
 import type {City} from '../venue/locationValues';
 import type {ImportRequest} from './importApi';

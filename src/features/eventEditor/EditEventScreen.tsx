@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {EventDetail} from '../../api/schema';
 import {ErrorState} from '../../components/ErrorState';
+import {EditorPlaceholder} from '../../forms/EditorPlaceholder';
+import {useInitialData} from '../../forms/useInitialData';
 import type {ScreenProps, StackParamList} from '../../navigation/routes';
 import {
   mdiCalendarRemoveOutline,
@@ -8,9 +10,7 @@ import {
   mdiLockOutline,
 } from '../../theme/icons.generated';
 import {useGetEventQuery} from '../events/api';
-import {EditorGate} from '../profileEditor/components/EditorGate';
-import {EditorPlaceholder} from '../profileEditor/components/EditorPlaceholder';
-import {useInitialData} from '../profileEditor/useInitialData';
+import {OrganizerGate} from '../organizer/OrganizerGate';
 import {useCopyEvent} from './actions/useCopyEvent';
 import {EventEditor} from './EventEditor';
 import {toEventValues} from './form/eventValues';
@@ -19,9 +19,9 @@ import {steps} from './form/stepFields';
 export function EditEventScreen({route}: ScreenProps<'EditEvent'>) {
   const {eventId, step} = route.params;
   return (
-    <EditorGate>
+    <OrganizerGate>
       <SavedEventEditor key={eventId} eventId={eventId} step={step} />
-    </EditorGate>
+    </OrganizerGate>
   );
 }
 

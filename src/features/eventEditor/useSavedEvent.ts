@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {hasErrorCode} from '../../api/apiError';
 import type {EventDetail, SeriesScope} from '../../api/schema';
+import {useClientId} from '../../forms/useClientId';
 import {eventsApi} from '../events/api';
-import {useClientId} from '../profileEditor/useClientId';
 import {useCreateEventMutation, useUpdateEventMutation} from './api';
 import {toEventInput, toEventUpdate} from './form/eventInput';
 import {toEventValues, type EventValues} from './form/eventValues';

@@ -7,6 +7,7 @@ import {QueryErrorState} from '../../components/QueryErrorState';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../state/hooks';
 import {selectCachedCard} from '../follows/selectCachedCard';
@@ -15,7 +16,6 @@ import {EventDetailLayout} from './components/EventDetailLayout';
 import {EventDetailSkeleton} from './components/EventDetailSkeleton';
 import {useEventDetail} from './useEventDetail';
 import {useRecordView} from './useRecordView';
-import {useRefreshControl} from './useRefreshControl';
 
 export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'>) {
   const {eventId} = route.params;

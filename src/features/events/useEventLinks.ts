@@ -1,8 +1,8 @@
 import type {EventCard, EventDetail} from '../../api/schema';
 import {useEnsureOnline} from '../../hooks/useEnsureOnline';
+import {useExternalLinks} from '../../hooks/useExternalLinks';
+import {formatVenue} from '../venue/formatVenue';
 import {getEventPath} from './api';
-import {formatVenue} from './formatVenue';
-import {useExternalLinks} from './useExternalLinks';
 
 /** Returns press handlers. One is undefined if it does not apply, or until `detail` has loaded. */
 export function useEventLinks(event: EventCard, detail: EventDetail | undefined) {

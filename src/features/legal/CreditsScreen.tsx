@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {useExternalLinks} from '../../hooks/useExternalLinks';
 import {
   mdiFormatFont,
   mdiMapMarkerOutline,
@@ -8,7 +9,6 @@ import {
   mdiShapeOutline,
 } from '../../theme/icons.generated';
 import {spacing} from '../../theme/tokens';
-import {useExternalLinks} from '../events/useExternalLinks';
 import {LegalPage} from './components/LegalPage';
 import {LegalSection} from './components/LegalSection';
 

@@ -7,22 +7,22 @@ import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {useItemMenu} from '../../hooks/useItemMenu';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {mdiPlus} from '../../theme/icons.generated';
 import {useIsDesktop} from '../../theme/useIsDesktop';
-import {useRefreshControl} from '../events/useRefreshControl';
-import {EditorGate} from '../profileEditor/components/EditorGate';
 import {useListManagedProfilesQuery} from './api';
 import {ManagedProfileCard} from './components/ManagedProfileCard';
 import {NewProfileSheet} from './components/NewProfileSheet';
 import {ManagedProfileMenu} from './components/ManagedProfileMenu';
 import {ProfilesFallback} from './components/ProfilesFallback';
-import {useItemMenu} from './useItemMenu';
+import {OrganizerGate} from './OrganizerGate';
 
 export function OrganizerProfilesScreen() {
   return (
-    <EditorGate>
+    <OrganizerGate>
       <ManagedProfiles />
-    </EditorGate>
+    </OrganizerGate>
   );
 }
 

@@ -9,21 +9,21 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import type {ScreenProps} from '../../navigation/routes';
 import {mdiChartBar, mdiPlus} from '../../theme/icons.generated';
 import {useIsDesktop} from '../../theme/useIsDesktop';
-import {EditorGate} from '../profileEditor/components/EditorGate';
 import {useListManagedEventsInfiniteQuery, useListManagedProfilesQuery} from './api';
 import {EventsToolbar, parsePeriod} from './components/EventsToolbar';
 import {ManagedEventList} from './components/ManagedEventList';
 import {ProfileSection} from './components/ProfileSection';
 import {ProfilesFallback} from './components/ProfilesFallback';
+import {OrganizerGate} from './OrganizerGate';
 
 export function OrganizerScreen({route, navigation}: ScreenProps<'Organizer'>) {
   return (
-    <EditorGate>
+    <OrganizerGate>
       <OrganizerArea
         period={parsePeriod(route.params?.period)}
         onChangePeriod={period => navigation.setParams({period})}
       />
-    </EditorGate>
+    </OrganizerGate>
   );
 }
 

@@ -1,20 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import {ErrorState} from '../../components/ErrorState';
+import {EditorPlaceholder} from '../../forms/EditorPlaceholder';
+import {useInitialData} from '../../forms/useInitialData';
 import type {ScreenProps} from '../../navigation/routes';
 import {mdiLockOutline} from '../../theme/icons.generated';
+import {OrganizerGate} from '../organizer/OrganizerGate';
 import {useGetProfileQuery, type ProfileKey} from '../profiles/api';
-import {EditorGate} from './components/EditorGate';
-import {EditorPlaceholder} from './components/EditorPlaceholder';
 import {ProfileEditor} from './ProfileEditor';
 import {toProfileValues} from './profileForm';
-import {useInitialData} from './useInitialData';
 
 export function EditProfileScreen({route}: ScreenProps<'EditProfile'>) {
   const {kind, profileId} = route.params;
   return (
-    <EditorGate>
+    <OrganizerGate>
       <SavedProfileEditor key={profileId} kind={kind} id={profileId} />
-    </EditorGate>
+    </OrganizerGate>
   );
 }
 

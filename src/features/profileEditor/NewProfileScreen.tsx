@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import type {ScreenProps} from '../../navigation/routes';
-import {EditorGate} from './components/EditorGate';
+import {OrganizerGate} from '../organizer/OrganizerGate';
 import {ProfileEditor} from './ProfileEditor';
 import {emptyProfileValues} from './profileForm';
 
@@ -12,13 +12,13 @@ export function NewProfileScreen({route}: ScreenProps<'NewProfile'>) {
   const name = kind === 'teacher' && user ? user.displayName : '';
 
   return (
-    <EditorGate>
+    <OrganizerGate>
       <ProfileEditor
         key={kind}
         title={t(`newTitle.${kind}`)}
         kind={kind}
         defaultValues={{...emptyProfileValues, name}}
       />
-    </EditorGate>
+    </OrganizerGate>
   );
 }

@@ -9,6 +9,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useToast} from '../../components/useToast';
 import {applyServerErrors} from '../../forms/applyServerErrors';
+import {isOpenedFromDetail} from '../../forms/isOpenedFromDetail';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useErrorToast} from '../../hooks/useErrorToast';
 import {useGuardedAction} from '../../hooks/useGuardedAction';
@@ -17,7 +18,6 @@ import {mdiCheck} from '../../theme/icons.generated';
 import {usePhotoUpload} from '../photos/usePhotoUpload';
 import {DeleteProfileButton} from './components/DeleteProfileButton';
 import {ProfileFields} from './components/ProfileFields';
-import {isOpenedFromDetail} from './isOpenedFromDetail';
 import {profileSchema, toProfileInput, type ProfileValues} from './profileForm';
 import {useSaveProfile} from './useSaveProfile';
 

@@ -1,6 +1,7 @@
 import {mixed, object, string, type ObjectSchema} from 'yup';
 import type {Profile, ProfileInput, ProfileKind, TeacherRole} from '../../api/schema';
-import {createTextSchema} from '../../forms/schemas';
+import {createTextSchema, websiteSchema} from '../../forms/schemas';
+import {stylesSchema} from '../catalog/stylesSchema';
 import {
   emptyLocationValues,
   locationSchemaFields,
@@ -8,7 +9,6 @@ import {
   toLocationValues,
   type LocationValues,
 } from '../venue/locationValues';
-import {stylesSchema, websiteSchema} from './sharedSchemas';
 
 export type ProfileValues = LocationValues & {
   photoUrl: string;

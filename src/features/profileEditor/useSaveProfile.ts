@@ -1,6 +1,6 @@
 import type {Profile, ProfileInput, ProfileKind} from '../../api/schema';
+import {useClientId} from '../../forms/useClientId';
 import {useCreateProfileMutation, useUpdateProfileMutation} from './api';
-import {useClientId} from './useClientId';
 
 /** Returns a function that updates the profile `id`, or creates one when `id` is absent. */
 export function useSaveProfile(kind: ProfileKind, id: string | undefined) {

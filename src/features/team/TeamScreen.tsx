@@ -3,16 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {hasErrorCode} from '../../api/apiError';
 import {KeyboardAvoidingArea} from '../../components/KeyboardAvoidingArea';
+import {CardListSkeleton} from '../../components/lists/CardListSkeleton';
 import {QueryErrorState} from '../../components/QueryErrorState';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
 import type {ScreenProps} from '../../navigation/routes';
 import {spacing} from '../../theme/tokens';
 import {useIsDesktop} from '../../theme/useIsDesktop';
-import {useRefreshControl} from '../events/useRefreshControl';
-import {CardListSkeleton} from '../organizer/components/CardListSkeleton';
-import {EditorGate} from '../profileEditor/components/EditorGate';
+import {OrganizerGate} from '../organizer/OrganizerGate';
 import {useGetProfileQuery} from '../profiles/api';
 import {useListMembersQuery} from './api';
 import {InviteForm} from './components/InviteForm';
@@ -21,9 +21,9 @@ import {MemberSections} from './components/MemberSections';
 export function TeamScreen({route}: ScreenProps<'Team'>) {
   const {schoolId} = route.params;
   return (
-    <EditorGate>
+    <OrganizerGate>
       <Team key={schoolId} schoolId={schoolId} />
-    </EditorGate>
+    </OrganizerGate>
   );
 }
 

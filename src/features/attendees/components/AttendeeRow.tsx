@@ -4,14 +4,14 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Registration} from '../../../api/schema';
 import {Avatar} from '../../../components/Avatar';
 import {CARD_PADDING} from '../../../components/Card';
+import {CardSegment, type SegmentPosition} from '../../../components/lists/CardSegment';
+import {TableRow} from '../../../components/lists/TableRow';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/formatters';
 import {spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {getWallClockAt} from '../../../utils/wallClock';
 import {AttendeeControls, type AttendeeControlsProps} from './AttendeeControls';
-import {CardSegment, type SegmentPosition} from './CardSegment';
-import {TableRow} from './TableRow';
 
 /** With less room than this for the avatar and name, the controls move under them. */
 const MIN_IDENTITY_WIDTH = 150;

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {DaySeparator} from '../../../components/DaySeparator';
+import {TableHeader} from '../../../components/lists/TableRow';
 import {spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
 import type {AttendeeGroup} from '../attendeeRows';
 import {ATTENDEE_COLUMNS} from './AttendeeRow';
-import {TableHeader} from './TableRow';
 
 export function GroupHeading({group, count}: {group: AttendeeGroup; count: number}) {
   const {t} = useTranslation('attendees');

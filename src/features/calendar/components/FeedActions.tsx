@@ -3,9 +3,9 @@ import {Platform} from 'react-native';
 import {resolveServerUrl} from '../../../api/urls';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
+import {useExternalLinks} from '../../../hooks/useExternalLinks';
 import {useServices} from '../../../services/ServicesProvider';
 import {mdiCalendarSyncOutline, mdiGoogle, mdiLinkVariant} from '../../../theme/icons.generated';
-import {useExternalLinks} from '../../events/useExternalLinks';
 
 const GOOGLE_SUBSCRIPTION_URL = 'https://calendar.google.com/calendar/render?cid=';
 

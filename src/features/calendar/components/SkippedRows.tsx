@@ -5,6 +5,7 @@ import type {ImportSkipReason} from '../../../api/schema';
 import {Badge} from '../../../components/Badge';
 import {CARD_PADDING} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
+import {CardSegment} from '../../../components/lists/CardSegment';
 import {Text} from '../../../components/Text';
 import {
   mdiAlertOutline,
@@ -15,7 +16,6 @@ import {
   mdiLockOutline,
 } from '../../../theme/icons.generated';
 import {spacing} from '../../../theme/tokens';
-import {CardSegment} from '../../attendees/components/CardSegment';
 
 /** The reasons that need no fix. Any other is shown as a warning. */
 const EXPECTED_REASON_ICONS: Partial<Record<ImportSkipReason, string>> = {

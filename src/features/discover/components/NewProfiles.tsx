@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {ProfileCard} from '../../../api/schema';
+import {CardRow} from '../../../components/lists/CardRow';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {ProfileLink} from '../../catalog/ProfileLink';
-import {CardRow} from '../../events/components/CardRow';
 
 const PHONE_PROFILE_COUNT = 10;
 const DESKTOP_PROFILE_COUNT = 4;

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {EventLevel, EventType} from '../../../api/schema';
-import {ChoiceField} from '../../profileEditor/components/ChoiceField';
-import {StylesField} from '../../profileEditor/components/StylesField';
+import {ChoiceField} from '../../../forms/ChoiceField';
+import {StylesField} from '../../catalog/StylesField';
 
 const EVENT_TYPES: EventType[] = ['class', 'workshop', 'social', 'festival', 'performance'];
 const EVENT_LEVELS: EventLevel[] = ['all', 'beginner', 'intermediate', 'advanced'];

@@ -4,11 +4,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Profile, ProfileKind} from '../../../api/schema';
 import {EmptyState} from '../../../components/EmptyState';
-import {EditorGate} from '../../profileEditor/components/EditorGate';
-import {EditorPlaceholder} from '../../profileEditor/components/EditorPlaceholder';
-import {useInitialData} from '../../profileEditor/useInitialData';
+import {EditorPlaceholder} from '../../../forms/EditorPlaceholder';
+import {useInitialData} from '../../../forms/useInitialData';
+import {OrganizerGate} from '../../organizer/OrganizerGate';
+import {useHosts} from '../../organizer/useHosts';
 import {useGetProfileQuery} from '../../profiles/api';
-import {useHosts} from '../useHosts';
 
 interface Props {
   title: string;
@@ -20,9 +20,9 @@ interface Props {
 /** Loads the profile that will host new events, or asks the user to sign in and create one. */
 export function HostGate(props: Props) {
   return (
-    <EditorGate>
+    <OrganizerGate>
       <HostLoader {...props} />
-    </EditorGate>
+    </OrganizerGate>
   );
 }
 

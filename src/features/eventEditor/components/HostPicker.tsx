@@ -8,7 +8,7 @@ import {ModalSheet} from '../../../components/ModalSheet';
 import {Text} from '../../../components/Text';
 import {mdiCheck} from '../../../theme/icons.generated';
 import {ProfileAvatar} from '../../catalog/ProfileAvatar';
-import {useHosts} from '../useHosts';
+import {useHosts} from '../../organizer/useHosts';
 
 interface Props {
   host: ProfileCard;

@@ -5,11 +5,12 @@ import {
   createFieldMessage,
   createIntegerTextSchema,
   createTextSchema,
+  websiteSchema,
 } from '../../../forms/schemas';
 import {getLanguage, i18n} from '../../../i18n';
 import {getFormatters} from '../../../i18n/formatters';
 import {getLocalDate} from '../../../utils/wallClock';
-import {stylesSchema, websiteSchema} from '../../profileEditor/sharedSchemas';
+import {stylesSchema} from '../../catalog/stylesSchema';
 import {locationSchemaFields} from '../../venue/locationValues';
 import type {EventValues} from './eventValues';
 import {isGeneratedRule, previewSeries, type RecurrenceValues} from './recurrence';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {EventDetail} from '../../../api/schema';
 import {FormTextField} from '../../../components/FormTextField';
+import {WebsiteField} from '../../../forms/WebsiteField';
 import type {PhotoUpload} from '../../photos/usePhotoUpload';
-import {WebsiteField} from '../../profileEditor/components/WebsiteField';
 import {CategoryFields} from '../components/CategoryFields';
 import {CoverField} from '../components/CoverField';
 import {HostField} from '../components/HostField';

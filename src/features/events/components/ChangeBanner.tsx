@@ -4,7 +4,7 @@ import {Banner} from '../../../components/Banner';
 import {useFormatters, type Formatters} from '../../../i18n/formatters';
 import {mdiClockAlertOutline, mdiMapMarkerAlertOutline} from '../../../theme/icons.generated';
 import {countWallClockMinutes, getLocalDate} from '../../../utils/wallClock';
-import {formatVenue} from '../formatVenue';
+import {formatVenue} from '../../venue/formatVenue';
 
 interface Props {
   event: EventDetail;

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {EventDetail} from '../../../api/schema';
+import {ExpandableSection} from '../../../components/ExpandableSection';
+import {ExpandableText} from '../../../components/ExpandableText';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {spacing} from '../../../theme/tokens';
 import {ProfileLink} from '../../catalog/ProfileLink';
-import {ExpandableSection} from './ExpandableSection';
-import {ExpandableText} from './ExpandableText';
 
 /** The teachers and the description. */
 export function EventAbout({event}: {event: EventDetail}) {

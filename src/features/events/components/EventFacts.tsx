@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import type {EventCard, EventDetail} from '../../../api/schema';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
+import {RowLink} from '../../../components/RowLink';
+import {WebsiteRow} from '../../../components/WebsiteRow';
 import {useFormatters} from '../../../i18n/formatters';
 import {
   mdiCalendarBlankOutline,
@@ -11,8 +13,6 @@ import {
 import {isAllDayEvent, isMultiDayEvent} from '../../../utils/wallClock';
 import {useIsPriceBesideAction} from '../pricePlacement';
 import {useEventLinks} from '../useEventLinks';
-import {RowLink} from './RowLink';
-import {WebsiteRow} from './WebsiteRow';
 
 const MIN_SHOWN_DISTANCE_KM = 0.1;
 

@@ -1,6 +1,6 @@
 import type {EventCard, EventDetail} from '../../../api/schema';
+import {CoverActions} from '../../../components/CoverActions';
 import {useEventLinks} from '../useEventLinks';
-import {CoverActions} from './CoverActions';
 import {EventMenu} from './EventMenu';
 
 export function EventHeaderActions({event, detail}: {event: EventCard; detail?: EventDetail}) {

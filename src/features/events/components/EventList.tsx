@@ -5,14 +5,14 @@ import {flattenPages} from '../../../api/pagination';
 import type {EventCard as EventCardData} from '../../../api/schema';
 import type {BadgeProps} from '../../../components/Badge';
 import {DaySeparator} from '../../../components/DaySeparator';
+import {CardRow, useCardColumnCount} from '../../../components/lists/CardRow';
+import {getVisiblePages, PagedList, type PagedListProps} from '../../../components/lists/PagedList';
+import {useNow} from '../../../hooks/useNow';
 import {useFormatters} from '../../../i18n/formatters';
 import {spacing} from '../../../theme/tokens';
 import {buildEventRows, type EventRow} from '../eventRows';
-import {useNow} from '../useNow';
-import {CardRow, useCardColumnCount} from './CardRow';
 import {EventCard} from './EventCard';
 import {EventListSkeleton} from './EventListSkeleton';
-import {getVisiblePages, PagedList, type PagedListProps} from './PagedList';
 
 interface Props extends PagedListProps<EventCardData, EventRow> {
   /** Shown after the first few events. */

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {SkeletonGrid} from '../../../components/lists/SkeletonGrid';
 import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
 import {radius, sizes, spacing} from '../../../theme/tokens';
-import {SkeletonGrid} from './SkeletonGrid';
 
 function CardSkeleton() {
   return (

@@ -1,11 +1,11 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {EventCard} from '../../../api/schema';
+import {ExpandableSection} from '../../../components/ExpandableSection';
 import {ListGroup} from '../../../components/ListGroup';
+import {useNow} from '../../../hooks/useNow';
 import {useStatusBadge} from '../useEventBadge';
-import {useNow} from '../useNow';
 import {useOccurrences} from '../useOccurrences';
-import {ExpandableSection} from './ExpandableSection';
 import {OccurrenceRow} from './OccurrenceRow';
 
 function OccurrenceLink({occurrence}: {occurrence: EventCard}) {

@@ -4,9 +4,9 @@ import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
+import {useExternalLinks} from '../../../hooks/useExternalLinks';
 import {mdiAlertCircleOutline, mdiEmailOutline} from '../../../theme/icons.generated';
 import {radius} from '../../../theme/tokens';
-import {useExternalLinks} from '../../events/useExternalLinks';
 import {useGetOperatorQuery} from '../api';
 
 export function OperatorContact() {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {FlatList} from 'react-native';
 import {flattenPages} from '../../../api/pagination';
 import {EmptyState} from '../../../components/EmptyState';
-import {PagedList} from '../../events/components/PagedList';
+import {PagedList} from '../../../components/lists/PagedList';
 import {useListNotificationsInfiniteQuery} from '../api';
 import {groupByDay, type NotificationDay} from '../groupByDay';
 import {useOpenNotification} from '../useOpenNotification';

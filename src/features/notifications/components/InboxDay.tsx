@@ -2,10 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import type {Notification} from '../../../api/schema';
 import {DaySeparator} from '../../../components/DaySeparator';
 import {ListGroup} from '../../../components/ListGroup';
+import {useNow} from '../../../hooks/useNow';
 import {useFormatters} from '../../../i18n/formatters';
 import {spacing} from '../../../theme/tokens';
 import {getLocalDate, getTimeOfDay, getWallClockAt} from '../../../utils/wallClock';
-import {useNow} from '../../events/useNow';
 import type {NotificationDay} from '../groupByDay';
 import {NotificationRow} from './NotificationRow';
 

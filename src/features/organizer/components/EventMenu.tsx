@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {ManagedEvent, ManagedEventsPeriod} from '../../../api/schema';
 import {ActionSheet} from '../../../components/ActionSheet';
+import type {ItemMenuProps} from '../../../hooks/useItemMenu';
 import {useFormatters} from '../../../i18n/formatters';
 import {
   mdiCalendarRemoveOutline,
@@ -18,7 +19,6 @@ import {useDeleteDraft} from '../../eventEditor/actions/useDeleteDraft';
 import {useEventLinks} from '../../events/useEventLinks';
 import {useOrganizerActions} from '../../events/useOrganizerActions';
 import {useConfirmedPublish} from '../useConfirmedPublish';
-import type {ItemMenuProps} from '../useItemMenu';
 
 type Props = ItemMenuProps<ManagedEvent> & {period: ManagedEventsPeriod};
 

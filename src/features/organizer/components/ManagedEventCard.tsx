@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ManagedEvent, ManagedEventsPeriod} from '../../../api/schema';
 import {Badge} from '../../../components/Badge';
 import {Card, CARD_PADDING} from '../../../components/Card';
+import {MenuButton} from '../../../components/MenuButton';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {mdiChevronDown, mdiChevronUp} from '../../../theme/icons.generated';
@@ -12,7 +13,6 @@ import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {EventThumbnail} from '../../events/components/EventThumbnail';
 import {useManagedEvent} from '../useManagedEvent';
 import {FillStatus, STATUS_COLUMN_WIDTH} from './FillStatus';
-import {MenuButton} from './MenuButton';
 import {OccurrenceList, THUMBNAIL_SIZE} from './OccurrenceList';
 
 interface Props {

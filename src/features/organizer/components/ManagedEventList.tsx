@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {flattenPagesBy} from '../../../api/pagination';
 import type {ManagedEvent, ManagedEventsPeriod} from '../../../api/schema';
 import {EmptyState} from '../../../components/EmptyState';
+import {CardListSkeleton} from '../../../components/lists/CardListSkeleton';
+import {PagedList, type PagedListProps} from '../../../components/lists/PagedList';
+import {useItemMenu} from '../../../hooks/useItemMenu';
 import {useAppDispatch} from '../../../state/hooks';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
-import {PagedList, type PagedListProps} from '../../events/components/PagedList';
 import {organizerApi} from '../api';
-import {useItemMenu} from '../useItemMenu';
-import {CardListSkeleton} from './CardListSkeleton';
 import {EventMenu} from './EventMenu';
 import {ManagedEventCard} from './ManagedEventCard';
 

@@ -4,6 +4,7 @@ import {Divider} from 'react-native-paper';
 import type {ManagedProfile} from '../../../api/schema';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {MenuButton} from '../../../components/MenuButton';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {spacing} from '../../../theme/tokens';
@@ -11,7 +12,6 @@ import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {ProfileAvatar} from '../../catalog/ProfileAvatar';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
 import {useManagedProfile} from '../useManagedProfile';
-import {MenuButton} from './MenuButton';
 
 interface Props {
   item: ManagedProfile;

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import type {ManagedProfile} from '../../../api/schema';
 import {ActionSheet, type SheetAction} from '../../../components/ActionSheet';
+import {useExternalLinks} from '../../../hooks/useExternalLinks';
+import type {ItemMenuProps} from '../../../hooks/useItemMenu';
 import {mdiExportVariant, mdiEyeOutline, mdiLogout} from '../../../theme/icons.generated';
-import {useExternalLinks} from '../../events/useExternalLinks';
 import {getProfileUrl} from '../../profiles/api';
 import {useMemberChanges} from '../../team/useMemberChanges';
-import type {ItemMenuProps} from '../useItemMenu';
 import {useManagedProfile} from '../useManagedProfile';
 
 export function ManagedProfileMenu({item, ...sheetProps}: ItemMenuProps<ManagedProfile>) {

@@ -6,6 +6,7 @@ import {getErrorMessage} from '../../../api/errorMessages';
 import type {ManagedEvent} from '../../../api/schema';
 import {Banner} from '../../../components/Banner';
 import {CARD_PADDING} from '../../../components/Card';
+import {MenuButton} from '../../../components/MenuButton';
 import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -14,7 +15,6 @@ import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {useListManagedOccurrencesQuery, type SeriesKey} from '../api';
 import {useManagedEvent} from '../useManagedEvent';
 import {FillStatus, isWithoutRegistration, STATUS_COLUMN_WIDTH} from './FillStatus';
-import {MenuButton} from './MenuButton';
 
 export const THUMBNAIL_SIZE = 48;
 

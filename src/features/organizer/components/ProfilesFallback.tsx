@@ -1,6 +1,6 @@
+import {CardListSkeleton} from '../../../components/lists/CardListSkeleton';
 import {QueryErrorState} from '../../../components/QueryErrorState';
 import {ScreenScrollView} from '../../../components/ScreenScrollView';
-import {CardListSkeleton} from './CardListSkeleton';
 import {Welcome} from './Welcome';
 
 interface Props {

@@ -5,15 +5,15 @@ import {Avatar} from '../../../components/Avatar';
 import {FormTextField} from '../../../components/FormTextField';
 import {IconTile} from '../../../components/IconTile';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {ChoiceField} from '../../../forms/ChoiceField';
+import {WebsiteField} from '../../../forms/WebsiteField';
 import {mdiImageOutline} from '../../../theme/icons.generated';
+import {StylesField} from '../../catalog/StylesField';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
 import {PhotoField} from '../../photos/PhotoField';
 import type {PhotoUpload} from '../../photos/usePhotoUpload';
 import {LocationFields} from '../../venue/LocationFields';
 import type {ProfileValues} from '../profileForm';
-import {ChoiceField} from './ChoiceField';
-import {StylesField} from './StylesField';
-import {WebsiteField} from './WebsiteField';
 
 const PHOTO_SIZE = 72;
 const TEACHER_ROLES: TeacherRole[] = ['teacher', 'artist', 'DJ', 'musician'];

@@ -1,17 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Profile} from '../../../api/schema';
+import {ExpandableText} from '../../../components/ExpandableText';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
+import {RowLink} from '../../../components/RowLink';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {WebsiteRow} from '../../../components/WebsiteRow';
+import {useExternalLinks} from '../../../hooks/useExternalLinks';
 import {mdiMapMarkerOutline} from '../../../theme/icons.generated';
 import {spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
-import {ExpandableText} from '../../events/components/ExpandableText';
-import {RowLink} from '../../events/components/RowLink';
-import {WebsiteRow} from '../../events/components/WebsiteRow';
-import {formatVenue} from '../../events/formatVenue';
-import {useExternalLinks} from '../../events/useExternalLinks';
+import {formatVenue} from '../../venue/formatVenue';
 import {RelatedProfiles} from './RelatedProfiles';
 
 function AddressRow({profile}: {profile: Profile}) {

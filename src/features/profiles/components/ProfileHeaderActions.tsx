@@ -1,6 +1,6 @@
 import type {Profile, ProfileCard} from '../../../api/schema';
-import {CoverActions} from '../../events/components/CoverActions';
-import {useExternalLinks} from '../../events/useExternalLinks';
+import {CoverActions} from '../../../components/CoverActions';
+import {useExternalLinks} from '../../../hooks/useExternalLinks';
 import {getProfileUrl} from '../api';
 import {ProfileMenu} from './ProfileMenu';
 

@@ -1,10 +1,10 @@
 import {useMemo, type ReactNode} from 'react';
 import {flattenPages} from '../../../api/pagination';
 import type {ProfileCard as ProfileCardData} from '../../../api/schema';
+import {CardRow, useCardColumnCount} from '../../../components/lists/CardRow';
+import {getVisiblePages, PagedList, type PagedListProps} from '../../../components/lists/PagedList';
+import {SkeletonGrid} from '../../../components/lists/SkeletonGrid';
 import {SkeletonGroup} from '../../../components/Skeleton';
-import {CardRow, useCardColumnCount} from '../../events/components/CardRow';
-import {getVisiblePages, PagedList, type PagedListProps} from '../../events/components/PagedList';
-import {SkeletonGrid} from '../../events/components/SkeletonGrid';
 import {ProfileCard, ProfileCardSkeleton} from './ProfileCard';
 
 export type ProfileRow = {key: string; profiles: ProfileCardData[]};

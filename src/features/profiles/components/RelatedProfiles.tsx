@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Profile, ProfileCard} from '../../../api/schema';
+import {ExpandableSection} from '../../../components/ExpandableSection';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {spacing} from '../../../theme/tokens';
 import {ProfileAvatar} from '../../catalog/ProfileAvatar';
 import {ProfileLink} from '../../catalog/ProfileLink';
 import {useProfileLink} from '../../catalog/useProfileLink';
-import {ExpandableSection} from '../../events/components/ExpandableSection';
 
 const MEMBER_WIDTH = 76;
 

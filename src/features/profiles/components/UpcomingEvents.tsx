@@ -3,13 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {flattenPages} from '../../../api/pagination';
 import type {EventCardList} from '../../../api/schema';
 import {EmptyState} from '../../../components/EmptyState';
+import {ListPlaceholder} from '../../../components/lists/ListPlaceholder';
+import type {PagedQuery} from '../../../components/lists/pagedQuery';
+import {PageFooter} from '../../../components/lists/PageFooter';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {ContentWidthContext} from '../../../components/useContentStyle';
 import {spacing} from '../../../theme/tokens';
 import {EventCard} from '../../events/components/EventCard';
 import {EventListSkeleton} from '../../events/components/EventListSkeleton';
-import {ListPlaceholder} from '../../events/components/ListPlaceholder';
-import {PageFooter, type PagedQuery} from '../../events/components/PageFooter';
 
 export type UpcomingEventsQuery = PagedQuery & {currentData?: {pages: EventCardList[]}};
 

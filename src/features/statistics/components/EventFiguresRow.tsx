@@ -5,13 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import type {EventStatistics} from '../../../api/schema';
 import {CARD_PADDING} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
+import {TableRow} from '../../../components/lists/TableRow';
 import {Meter} from '../../../components/Meter';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useFormatters} from '../../../i18n/formatters';
 import {radius, spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
-import {TableRow} from '../../attendees/components/TableRow';
 import {EventThumbnail} from '../../events/components/EventThumbnail';
 import {useFigures} from '../useFigures';
 

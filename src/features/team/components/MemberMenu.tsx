@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Member, ProfileCard} from '../../../api/schema';
 import {ActionSheet} from '../../../components/ActionSheet';
+import type {ItemMenuProps} from '../../../hooks/useItemMenu';
 import {
   mdiAccountOutline,
   mdiAccountRemoveOutline,
@@ -9,7 +10,6 @@ import {
   mdiLogout,
   mdiShieldAccountOutline,
 } from '../../../theme/icons.generated';
-import type {ItemMenuProps} from '../../organizer/useItemMenu';
 import {useMemberChanges, type MemberChange} from '../useMemberChanges';
 
 const APPEARANCES: Record<MemberChange, {icon: string; isDanger?: boolean}> = {

@@ -5,12 +5,12 @@ import {Avatar} from '../../../components/Avatar';
 import {IconTile} from '../../../components/IconTile';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
+import {MenuButton} from '../../../components/MenuButton';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {Text} from '../../../components/Text';
+import {useItemMenu} from '../../../hooks/useItemMenu';
 import {mdiEmailOutline} from '../../../theme/icons.generated';
 import {sizes, spacing} from '../../../theme/tokens';
-import {MenuButton} from '../../organizer/components/MenuButton';
-import {useItemMenu} from '../../organizer/useItemMenu';
 import {MemberMenu} from './MemberMenu';
 
 // Pending comes first, so that a new invitation appears directly under the form.

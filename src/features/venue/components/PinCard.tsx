@@ -5,6 +5,7 @@ import {CARD_PADDING} from '../../../components/Card';
 import {FormField} from '../../../components/FormField';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
+import {useExternalLinks} from '../../../hooks/useExternalLinks';
 import type {Coordinates, MapTarget} from '../../../services/types';
 import {
   mdiMapMarkerCheckOutline,
@@ -12,7 +13,6 @@ import {
   mdiOpenInNew,
 } from '../../../theme/icons.generated';
 import {spacing} from '../../../theme/tokens';
-import {useExternalLinks} from '../../events/useExternalLinks';
 
 interface Props {
   pin: Coordinates | null;

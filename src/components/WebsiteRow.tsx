@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {ListRow} from '../../../components/ListRow';
-import {mdiWeb} from '../../../theme/icons.generated';
-import {useExternalLinks} from '../useExternalLinks';
+import {useExternalLinks} from '../hooks/useExternalLinks';
+import {mdiWeb} from '../theme/icons.generated';
+import {ListRow} from './ListRow';
 import {RowLink} from './RowLink';
 
 // `URL` would throw on a host that the server accepts and a browser does not.

@@ -1,4 +1,4 @@
-import {useListManagedProfilesQuery} from '../organizer/api';
+import {useListManagedProfilesQuery} from './api';
 
 /** Returns the profiles that the user can host an event as; a school's teacher cannot. */
 export function useHosts() {

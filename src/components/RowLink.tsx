@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Button} from '../../../components/Button';
+import {Button} from './Button';
 
 interface Props {
   label: string;

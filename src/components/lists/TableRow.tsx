@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
-import {CARD_PADDING} from '../../../components/Card';
-import {Text} from '../../../components/Text';
-import {spacing} from '../../../theme/tokens';
+import {spacing} from '../../theme/tokens';
+import {CARD_PADDING} from '../Card';
+import {Text} from '../Text';
 import {CardSegment} from './CardSegment';
 
 export type TableColumn<Name extends string> = {name: Name; style: ViewStyle};

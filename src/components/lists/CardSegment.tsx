@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {CARD_PADDING} from '../../../components/Card';
-import {createThemedStyles} from '../../../theme/createThemedStyles';
-import {radius} from '../../../theme/tokens';
+import {createThemedStyles} from '../../theme/createThemedStyles';
+import {radius} from '../../theme/tokens';
+import {CARD_PADDING} from '../Card';
 
 export interface SegmentPosition {
   isFirst?: boolean;

@@ -1,11 +1,11 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SignedInOnly} from '../../../components/SignedInOnly';
-import {SignInPrompt} from '../../../components/SignInPrompt';
-import {EditorPlaceholder} from './EditorPlaceholder';
+import {SignedInOnly} from '../../components/SignedInOnly';
+import {SignInPrompt} from '../../components/SignInPrompt';
+import {EditorPlaceholder} from '../../forms/EditorPlaceholder';
 
-/** Asks a guest to sign in instead of showing an editor. */
-export function EditorGate({children}: PropsWithChildren) {
+/** Asks a guest to sign in instead of showing a screen of the organizer area. */
+export function OrganizerGate({children}: PropsWithChildren) {
   const {t} = useTranslation('profileEditor');
   const fallback = (
     <EditorPlaceholder>

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../components/IconButton';
-import {mdiDotsHorizontal, mdiExportVariant} from '../../../theme/icons.generated';
+import {mdiDotsHorizontal, mdiExportVariant} from '../theme/icons.generated';
+import {IconButton} from './IconButton';
 
 interface Props {
   /** Omit it to hide the share button. */

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Text} from '../../../components/Text';
-import {mdiChevronDown, mdiChevronUp} from '../../../theme/icons.generated';
-import {useIsDesktop} from '../../../theme/useIsDesktop';
+import {mdiChevronDown, mdiChevronUp} from '../theme/icons.generated';
+import {useIsDesktop} from '../theme/useIsDesktop';
+import {Button} from './Button';
+import {Text} from './Text';
 
 const EXCERPT_LINE_COUNT = 8;
 const PHONE_EXCERPT_LENGTH = 280;

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {SelectField} from '../../../components/SelectField';
-import {StylePicker} from '../../catalog/StylePicker';
-import {useStyleCatalog} from '../../catalog/useStyleCatalog';
-import {MAX_STYLE_COUNT} from '../sharedSchemas';
+import {SelectField} from '../../components/SelectField';
+import {StylePicker} from './StylePicker';
+import {MAX_STYLE_COUNT} from './stylesSchema';
+import {useStyleCatalog} from './useStyleCatalog';
 
 /** Edits `styles` of the enclosing FormProvider. */
 export function StylesField() {

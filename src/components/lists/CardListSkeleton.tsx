@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
-import {radius, spacing} from '../../../theme/tokens';
+import {radius, spacing} from '../../theme/tokens';
+import {Card} from '../Card';
+import {Skeleton, SkeletonGroup} from '../Skeleton';
 
 const TITLE_WIDTHS = ['55%', '70%', '45%', '60%'] as const;
 

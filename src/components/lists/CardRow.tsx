@@ -1,8 +1,8 @@
 import {Children, useContext, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {ContentWidthContext} from '../../../components/useContentStyle';
-import {spacing} from '../../../theme/tokens';
-import {useIsDesktop} from '../../../theme/useIsDesktop';
+import {spacing} from '../../theme/tokens';
+import {useIsDesktop} from '../../theme/useIsDesktop';
+import {ContentWidthContext} from '../useContentStyle';
 
 const THREE_COLUMN_MIN_WIDTH = 1440;
 

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FormScreen} from '../../../components/FormScreen';
-import {QueryErrorState} from '../../../components/QueryErrorState';
-import {ScreenHeader} from '../../../components/ScreenHeader';
-import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
-import {radius, sizes, spacing} from '../../../theme/tokens';
+import {FormScreen} from '../components/FormScreen';
+import {QueryErrorState} from '../components/QueryErrorState';
+import {ScreenHeader} from '../components/ScreenHeader';
+import {Skeleton, SkeletonGroup} from '../components/Skeleton';
+import {radius, sizes, spacing} from '../theme/tokens';
 
 const LABEL_WIDTHS = [64, 96, 48, 120, 80];
 

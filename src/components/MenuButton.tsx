@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {IconButton, type IconButtonProps} from '../../../components/IconButton';
-import {mdiDotsVertical} from '../../../theme/icons.generated';
+import {mdiDotsVertical} from '../theme/icons.generated';
+import {IconButton, type IconButtonProps} from './IconButton';
 
 interface Props extends Pick<IconButtonProps, 'onPress' | 'style'> {
   /** Distinguishes the button from those of the other rows, for a screen reader. */

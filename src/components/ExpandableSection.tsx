@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SectionHeader} from '../../../components/SectionHeader';
-import {spacing} from '../../../theme/tokens';
+import {spacing} from '../theme/tokens';
+import {SectionHeader} from './SectionHeader';
 
 interface Props<Item> {
   title: string;

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {RefreshControl} from 'react-native';
-import {useEnsureOnline} from '../../hooks/useEnsureOnline';
-import {useErrorToast} from '../../hooks/useErrorToast';
-import {useAppTheme} from '../../theme/useAppTheme';
+import {useAppTheme} from '../theme/useAppTheme';
+import {useEnsureOnline} from './useEnsureOnline';
+import {useErrorToast} from './useErrorToast';
 
 export interface RefreshableQuery {
   isUninitialized: boolean;

@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
-import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
-import {FormField} from '../../../components/FormField';
+import {Chip} from '../components/Chip';
+import {ChipRow} from '../components/ChipRow';
+import {FormField} from '../components/FormField';
 
 interface Props<Value> {
   /** A field of the enclosing FormProvider. */

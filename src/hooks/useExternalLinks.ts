@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {API_BASE_PATH, resolveServerUrl} from '../../api/urls';
-import {useToast} from '../../components/useToast';
-import {useErrorToast} from '../../hooks/useErrorToast';
-import {useServices} from '../../services/ServicesProvider';
-import type {MapTarget} from '../../services/types';
-import {mdiAlertCircleOutline, mdiLinkVariant} from '../../theme/icons.generated';
+import {API_BASE_PATH, resolveServerUrl} from '../api/urls';
+import {useToast} from '../components/useToast';
+import {useServices} from '../services/ServicesProvider';
+import type {MapTarget} from '../services/types';
+import {mdiAlertCircleOutline, mdiLinkVariant} from '../theme/icons.generated';
+import {useErrorToast} from './useErrorToast';
 
 /** Returns the actions that leave the app. Each shows a toast when the device cannot perform it. */
 export function useExternalLinks() {

@@ -1,28 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {getErrorMessage} from '../../../api/errorMessages';
-import {Banner} from '../../../components/Banner';
-import {Spinner} from '../../../components/Spinner';
-import {useIsOnline} from '../../../hooks/useIsOnline';
-import {mdiAlertCircleOutline} from '../../../theme/icons.generated';
-import {spacing} from '../../../theme/tokens';
-import type {RefreshableQuery} from '../useRefreshControl';
-
-/** The part of an infinite query's result that a paged list uses. */
-export interface PagedQuery extends RefreshableQuery {
-  error?: unknown;
-  isFetching: boolean;
-  isFetchNextPageError?: boolean;
-  hasNextPage: boolean;
-  fetchNextPage: () => unknown;
-}
-
-/** After a failure it does nothing, so that only Retry repeats the request. */
-export function loadNextPage(query: PagedQuery) {
-  if (query.hasNextPage && !query.isFetching && !query.error) {
-    query.fetchNextPage();
-  }
-}
+import {getErrorMessage} from '../../api/errorMessages';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {mdiAlertCircleOutline} from '../../theme/icons.generated';
+import {spacing} from '../../theme/tokens';
+import {Banner} from '../Banner';
+import {Spinner} from '../Spinner';
+import type {PagedQuery} from './pagedQuery';
 
 /** Ends a list that already shows items with a spinner, or with the failure and Retry. */
 export function PageFooter({query}: {query: PagedQuery}) {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../components/IconButton';
-import {useDownload} from '../../../hooks/useDownload';
-import {useIsOnline} from '../../../hooks/useIsOnline';
-import {mdiTrayArrowDown} from '../../../theme/icons.generated';
+import {useDownload} from '../hooks/useDownload';
+import {useIsOnline} from '../hooks/useIsOnline';
+import {mdiTrayArrowDown} from '../theme/icons.generated';
+import {IconButton} from './IconButton';
 
 export function CsvButton({path, params}: {path: string; params?: object}) {
   const {t} = useTranslation('attendees');

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {QueryErrorState} from '../../../components/QueryErrorState';
-import type {PagedQuery} from './PageFooter';
+import {QueryErrorState} from '../QueryErrorState';
+import type {PagedQuery} from './pagedQuery';
 
 interface Props {
   query: PagedQuery;

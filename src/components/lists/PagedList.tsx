@@ -1,11 +1,12 @@
 import type {ReactElement, Ref} from 'react';
 import {FlatList, Keyboard, StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useContentStyle} from '../../../components/useContentStyle';
-import {spacing} from '../../../theme/tokens';
-import {useRefreshControl} from '../useRefreshControl';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {spacing} from '../../theme/tokens';
+import {useContentStyle} from '../useContentStyle';
 import {ListPlaceholder} from './ListPlaceholder';
-import {loadNextPage, PageFooter, type PagedQuery} from './PageFooter';
+import {loadNextPage, type PagedQuery} from './pagedQuery';
+import {PageFooter} from './PageFooter';
 
 type Pages<Item> = {pages: {items: Item[]}[]};
 

@@ -10,6 +10,7 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {SignedInOnly} from '../../components/SignedInOnly';
 import {SignInPrompt} from '../../components/SignInPrompt';
 import {spacing} from '../../theme/tokens';
+import {SubscriptionButton} from '../calendar/SubscriptionButton';
 import {MyEventList} from './components/MyEventList';
 
 const PERIODS = ['upcoming', 'past'] as const;
@@ -26,7 +27,7 @@ export function MyEventsScreen() {
 
   return (
     <Screen>
-      <ScreenTitle title={t('navigation:screen.MyEvents')} />
+      <ScreenTitle title={t('navigation:screen.MyEvents')} actions={<SubscriptionButton />} />
       <SignedInOnly fallback={signInPrompt}>
         <ScreenContent>
           <SegmentedControl

@@ -6,13 +6,9 @@ import (
 	"fmt"
 	"regexp"
 	"strings"
-	"time"
 
 	gomail "github.com/wneessen/go-mail"
 )
-
-// Shorter than the app's 15-second timeout, so that sign-in can report the failure.
-const smtpTimeout = 8 * time.Second
 
 const replyAuthenticationRequired = 530
 
@@ -45,8 +41,8 @@ type SMTPMailer struct {
 // Send implements Mailer. Each message has its own connection, so none waits behind another.
 func (m SMTPMailer) Send(ctx context.Context, message Message) error {
 	err := m.deliverMessage(ctx, message)
-	if err == nil {
-		return nil
+	if err == nil || errors.Is(err, context.Canceled) {
+		return err
 	}
 	if isRecipientRejection(err) {
 		return ErrRecipientRejected
@@ -82,15 +78,11 @@ func (m SMTPMailer) deliverMessage(ctx context.Context, message Message) error {
 	if err != nil {
 		return err
 	}
-	// A failure to end the session after delivery must not cause a second copy.
-	if err := client.DialAndSendWithContext(ctx, envelope); !envelope.IsDelivered() {
-		return err
-	}
-	return nil
+	return transmitEnvelope(ctx, client, envelope)
 }
 
 func (m SMTPMailer) buildClientOptions() []gomail.Option {
-	options := []gomail.Option{gomail.WithPort(m.Port), gomail.WithTimeout(smtpTimeout)}
+	options := []gomail.Option{gomail.WithPort(m.Port), gomail.WithTimeout(sendTimeout)}
 	authType := gomail.SMTPAuthAutoDiscover
 	switch m.Encryption {
 	case EncryptionSTARTTLS:

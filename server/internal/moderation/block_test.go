@@ -49,6 +49,30 @@ func TestBlockKeepsNotificationsOfRegisteredEvent(t *testing.T) {
 	assert.Len(t, attendee.ListNotifications(api.NotificationKindEventCancelled), 1)
 }
 
+func TestFollowOfBlockedTeacherAnnouncesNoEventOfAnotherHost(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	teacher, follower := server.NewUser().CreateTeacher(), server.NewUser()
+	follower.FollowProfile(teacher.ID)
+	blockProfile(follower, teacher.ID)
+
+	server.PublishEvent(apitest.WithTeachers(teacher.ID))
+
+	assert.Empty(t, follower.ListNotifications())
+}
+
+func TestBlockHidesEarlierMessage(t *testing.T) {
+	t.Parallel()
+	server, school, event := publishSchoolEvent(t)
+	follower := server.NewUser()
+	follower.FollowEvent(event.ID)
+	event.Organizer.Post(event.Path()+"/messages", api.MessageInput{Body: "Buy our shoes"}).RequireSuccess()
+
+	blockProfile(follower, school.ID)
+
+	assert.Equal(t, api.NotificationList{Items: []api.Notification{}}, follower.FetchInbox())
+}
+
 func TestOneUnblockRevertsRepeatedBlock(t *testing.T) {
 	t.Parallel()
 	server, school, event := publishSchoolEvent(t)

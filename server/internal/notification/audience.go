@@ -18,9 +18,11 @@ const (
 	eventFollowerIDs   = `SELECT user_id FROM event_follows WHERE event_id = :event_id`
 	eventAudienceIDs   = registeredUserIDs + ` UNION ALL ` + eventFollowerIDs
 	boundIDs           = `SELECT value FROM json_each(:audience_ids)`
-	profileFollowerIDs = `SELECT user_id FROM profile_follows WHERE profile_id IN (` + boundIDs + `)`
-	profileOwnerIDs    = `SELECT owner_id FROM profiles WHERE id IN (` + boundIDs + `)`
-	memberUserIDs      = `SELECT user_id FROM school_members WHERE id IN (` + boundIDs + `)`
+	profileFollowerIDs = `
+		SELECT user_id FROM profile_follows AS follows WHERE profile_id IN (` + boundIDs + `)
+			AND NOT EXISTS (SELECT 1 FROM profile_blocks WHERE user_id = follows.user_id AND profile_id = follows.profile_id)`
+	profileOwnerIDs = `SELECT owner_id FROM profiles WHERE id IN (` + boundIDs + `)`
+	memberUserIDs   = `SELECT user_id FROM school_members WHERE id IN (` + boundIDs + `)`
 
 	// isKindEnabled is true for a row of users whose settings allow :kind.
 	isKindEnabled = `CASE :kind WHEN 'event_changed' THEN notify_changes WHEN 'new_event' THEN notify_new_events ELSE TRUE END`

@@ -24,7 +24,7 @@ const detailQuery = `
 	SELECT version, address, lat, lng, has_pin, description, website_url, school_id, host_teacher_id,
 		capacity, role_required, max_role_imbalance, reg_opens_at, reg_closes_at, updated_at,
 		confirmed_count, leader_count, follower_count, waitlist_count,
-		last_change AS stored_change, ` + recurrenceColumn + ` AS stored_recurrence,
+		last_change AS stored_change, ` + RecurrenceColumn + ` AS stored_recurrence,
 		(SELECT json_group_array(teacher_id ORDER BY position) FROM event_teachers JOIN profiles ON profiles.id = teacher_id
 		 WHERE event_id = events.id AND (profiles.hidden_at IS NULL OR teacher_id = host_teacher_id)) AS listed_teacher_ids,
 		(SELECT json_group_array(teacher_id) FROM event_teachers JOIN profiles ON profiles.id = teacher_id

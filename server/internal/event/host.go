@@ -47,16 +47,24 @@ func reassignHost(ctx context.Context, tx *database.Tx, stored record, edited *c
 
 // requireVisibleHosts returns a 403 when the operator has hidden one of the profiles.
 func requireVisibleHosts(ctx context.Context, tx *database.Tx, hostIDs ...string) error {
-	var hiddenIDs []string
-	err := tx.Select(ctx, &hiddenIDs, `SELECT id FROM profiles WHERE id IN (SELECT value FROM json_each(?)) AND hidden_at IS NOT NULL`,
-		database.BindList(hostIDs))
+	hiddenIDs, err := selectHiddenProfiles(ctx, tx, hostIDs)
 	if err != nil {
-		return fmt.Errorf("find hidden hosts: %w", err)
+		return err
 	}
 	if len(hiddenIDs) > 0 {
 		return apperror.Forbidden("profile %q is hidden by the operator and cannot host events", hiddenIDs[0])
 	}
 	return nil
+}
+
+func selectHiddenProfiles(ctx context.Context, tx *database.Tx, profileIDs []string) ([]string, error) {
+	var hiddenIDs []string
+	err := tx.Select(ctx, &hiddenIDs, `SELECT id FROM profiles WHERE id IN (SELECT value FROM json_each(?)) AND hidden_at IS NOT NULL`,
+		database.BindList(profileIDs))
+	if err != nil {
+		return nil, fmt.Errorf("find hidden profiles: %w", err)
+	}
+	return hiddenIDs, nil
 }
 
 // selectOwnTeachers returns those of teacherIDs that the caller owns, in the same order.

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"korak/server/api"
+	"korak/server/internal/apperror"
 	"korak/server/internal/database"
 	"korak/server/internal/notification"
 	"korak/server/internal/validation"
@@ -35,6 +36,9 @@ func (h *Handler) SendMessage(ctx context.Context, request api.SendMessageReques
 		}
 		if event.Status == api.EventStatusDraft {
 			return 0, newStatusError(event, "send a message for")
+		}
+		if !event.IsPublic {
+			return 0, apperror.Forbidden("event %q is hidden by the operator and cannot send messages", event.ID)
 		}
 		return h.Events.Notifier.SendOrganizerMessage(ctx, tx, event.ID, validation.ResolveID(request.Body.ID), body)
 	})

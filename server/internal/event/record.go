@@ -70,9 +70,9 @@ func loadRecords(ctx context.Context, querier database.Querier, condition string
 			coalesce(cover_photo_id, '') AS cover_photo_id, coalesce(website_url, '') AS website_url,
 			coalesce(capacity, 0) AS capacity, coalesce(max_role_imbalance, 0) AS max_role_imbalance,
 			role_required, registration_open, time_zone, start_at, end_at, reg_opens_at, reg_closes_at,
-			(SELECT json_group_array(teacher_id ORDER BY position) FROM event_teachers WHERE event_id = events.id) AS listed_teacher_ids,
+			`+TeacherIDsColumn+` AS listed_teacher_ids,
 			(SELECT confirmed_count FROM registration_counts WHERE event_id = events.id) AS confirmed_count,
-			`+recurrenceColumn+` AS recurrence, `+permission.EventAccessColumns+`
+			`+RecurrenceColumn+` AS recurrence, `+permission.EventAccessColumns+`
 		FROM events WHERE `+condition+` ORDER BY start_at, id`,
 		append(args, permission.BindUserID(ctx), sql.Named("now", querier.Now()))...)
 	if err != nil {

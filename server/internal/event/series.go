@@ -22,8 +22,8 @@ func insertSeries(ctx context.Context, tx *database.Tx, recurrence api.Recurrenc
 	return seriesID, nil
 }
 
-// recurrenceColumn selects the api.Recurrence of a row of events as JSON, or NULL for a single event.
-const recurrenceColumn = `(
+// RecurrenceColumn selects the api.Recurrence of a row of events as JSON, or NULL for a single event.
+const RecurrenceColumn = `(
 	SELECT json_object(
 		'rule', rule, 'until', until_date, 'skippedDates', json(skipped_dates),
 		'isLastWeekday', CASE WHEN rule = 'monthly' THEN json(iif(is_last_weekday, 'true', 'false')) END)

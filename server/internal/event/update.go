@@ -45,6 +45,9 @@ func (s *Service) applyUpdate(ctx context.Context, tx *database.Tx, opened recor
 	if changes.after, changes.afterTimes, err = parseInput(ctx, tx, convertUpdate(update)); err != nil {
 		return err
 	}
+	if changes.after.TeacherIDs, err = restoreHiddenTeachers(ctx, tx, opened, changes.after.TeacherIDs); err != nil {
+		return err
+	}
 	if err := requireKnownTeachers(ctx, tx, changes.listAddedTeachers()); err != nil {
 		return err
 	}

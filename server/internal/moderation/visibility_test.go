@@ -138,3 +138,26 @@ func TestDecisionNamesUnknownID(t *testing.T) {
 		assert.ErrorContains(t, err, `"mistyped"`)
 	}
 }
+
+func TestHiddenEventSendsNoMessage(t *testing.T) {
+	t.Parallel()
+	server, _, event := publishSchoolEvent(t)
+	applyDecision(server, moderation.HideEvent, event.ID)
+
+	response := event.Organizer.Post(event.Path()+"/messages", api.MessageInput{Body: "Buy our shoes"})
+
+	response.RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
+}
+
+func TestEditKeepsHiddenTeacherListed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	teacher := server.NewUser().CreateTeacher()
+	event := server.PublishEvent(apitest.WithTeachers(teacher.ID))
+	applyDecision(server, moderation.HideProfile, teacher.ID)
+
+	event.Organizer.OpenEvent(event.ID).Update(apitest.WithTitle("Late class"))
+	applyDecision(server, moderation.UnhideProfile, teacher.ID)
+
+	assert.Equal(t, []string{teacher.ID}, event.FetchAs(event.Organizer).TeacherIds)
+}

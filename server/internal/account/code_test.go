@@ -1,6 +1,7 @@
 package account_test
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"net/http"
@@ -108,6 +109,42 @@ func TestRetriesDuringSMTPOutageDoNotCountAgainstLimits(t *testing.T) {
 	server.Mailer.SetFailure(nil)
 
 	server.SubmitCode(email, server.RequestCode(email)).RequireSuccess()
+}
+
+// callbackMailer calls itself to send a message.
+type callbackMailer func(mail.Message) error
+
+func (send callbackMailer) Send(_ context.Context, message mail.Message) error { return send(message) }
+
+// abandonCodeRequest disconnects while the mail is being sent, and returns the code in that mail.
+func abandonCodeRequest(t *testing.T, sendError error) (server *apitest.Server, code string) {
+	ctx, disconnect := context.WithCancel(t.Context())
+	defer disconnect()
+	server = apitest.NewServer(t, func(_ *app.Config, dependencies *app.Dependencies) {
+		dependencies.Mailer = callbackMailer(func(message mail.Message) error {
+			disconnect()
+			code = apitest.FindCode(message)
+			return sendError
+		})
+	})
+	request := httptest.NewRequestWithContext(ctx, http.MethodPost, api.BasePath+"/auth/codes", strings.NewReader(`{"email":"`+email+`"}`))
+	request.Header.Set("Content-Type", "application/json")
+	server.App.ServeHTTP(httptest.NewRecorder(), request)
+	return server, code
+}
+
+func TestCodeOfAbandonedRequestWorks(t *testing.T) {
+	t.Parallel()
+	server, code := abandonCodeRequest(t, nil)
+
+	server.SubmitCode(email, code).RequireSuccess()
+}
+
+func TestAbandonedRequestWithoutMailDoesNotCountAgainstLimits(t *testing.T) {
+	t.Parallel()
+	server, _ := abandonCodeRequest(t, context.Canceled)
+
+	assert.Zero(t, server.CountRows("rate_limit_entries"))
 }
 
 func TestAddressRejectedBySMTPServerIsFieldError(t *testing.T) {

@@ -7,6 +7,7 @@ import (
 	"korak/server/api"
 	"korak/server/internal/auth"
 	"korak/server/internal/database"
+	"korak/server/internal/event"
 	"korak/server/internal/permission"
 )
 
@@ -81,13 +82,16 @@ var exportSections = map[string]sectionLoader{
 		FROM school_members JOIN profiles ON profiles.id = school_id
 		WHERE invited_by = :user_id AND user_id IS NOT :user_id ORDER BY school_members.created_at`),
 	"createdProfiles": newSectionLoader[exportedProfile](`
-		SELECT id, kind, name, role, bio, styles, address, city, lat, lng, time_zone, website_url, created_at,
+		SELECT id, kind, name, role, bio, styles, address, city, lat, lng, has_pin, time_zone, website_url, created_at, updated_at,
 			` + photoURLPrefix + ` || photo_id AS photo_url
 		FROM profiles WHERE owner_id = :user_id OR created_by = :user_id ORDER BY created_at`),
 	"createdEvents": newSectionLoader[exportedEvent](`
 		SELECT id, status, title, type, level, start_at, end_at, venue, description, price_text, capacity,
-			styles, address, city, lat, lng, time_zone, website_url, created_at,
-			` + photoURLPrefix + ` || cover_photo_id AS photo_url
+			styles, address, city, lat, lng, has_pin, time_zone, website_url, created_at, updated_at, published_at,
+			role_required, max_role_imbalance, registration_open, reg_opens_at, reg_closes_at,
+			school_id, host_teacher_id, CAST(` + event.TeacherIDsColumn + ` AS BLOB) AS teacher_ids,
+			series_id, CAST(` + event.RecurrenceColumn + ` AS BLOB) AS recurrence,
+			` + photoURLPrefix + ` || cover_photo_id AS cover_url
 		FROM events WHERE created_by = :user_id ORDER BY start_at`),
 	"photos": newSectionLoader[exportedPhoto](`
 		SELECT ` + photoURLPrefix + ` || id AS url, created_at FROM photos WHERE uploaded_by = :user_id ORDER BY created_at`),

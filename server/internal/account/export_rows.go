@@ -75,31 +75,47 @@ type exportedListing struct {
 	City       string             `json:"city"`
 	Lat        float64            `json:"lat"`
 	Lng        float64            `json:"lng"`
+	HasPin     bool               `json:"hasPin"`
 	TimeZone   string             `json:"timeZone"`
 	WebsiteURL *string            `json:"websiteUrl,omitempty"`
-	PhotoURL   *string            `json:"photoUrl,omitempty"`
+	UpdatedAt  time.Time          `json:"updatedAt"`
 }
 
 type exportedProfile struct {
 	exportedListing
-	Kind string  `json:"kind"`
-	Name string  `json:"name"`
-	Role *string `json:"role,omitempty"`
-	Bio  string  `json:"bio"`
+	Kind     string  `json:"kind"`
+	Name     string  `json:"name"`
+	Role     *string `json:"role,omitempty"`
+	Bio      string  `json:"bio"`
+	PhotoURL *string `json:"photoUrl,omitempty"`
 }
 
 type exportedEvent struct {
 	exportedListing
-	Status      string    `json:"status"`
-	Title       string    `json:"title"`
-	Type        string    `json:"type"`
-	Level       string    `json:"level"`
-	StartAt     time.Time `json:"startAt"`
-	EndAt       time.Time `json:"endAt"`
-	Venue       string    `json:"venue"`
-	Description string    `json:"description"`
-	PriceText   string    `json:"priceText"`
-	Capacity    *int      `json:"capacity,omitempty"`
+	Status      string     `json:"status"`
+	Title       string     `json:"title"`
+	Type        string     `json:"type"`
+	Level       string     `json:"level"`
+	StartAt     time.Time  `json:"startAt"`
+	EndAt       time.Time  `json:"endAt"`
+	Venue       string     `json:"venue"`
+	Description string     `json:"description"`
+	PriceText   string     `json:"priceText"`
+	Capacity    *int       `json:"capacity,omitempty"`
+	CoverURL    *string    `json:"coverUrl,omitempty"`
+	PublishedAt *time.Time `json:"publishedAt,omitempty"`
+
+	SchoolID      *string          `json:"schoolId,omitempty"`
+	HostTeacherID *string          `json:"hostTeacherId,omitempty"`
+	TeacherIDs    json.RawMessage  `json:"teacherIds"`
+	SeriesID      *string          `json:"seriesId,omitempty"`
+	Recurrence    *json.RawMessage `json:"recurrence,omitempty"`
+
+	RoleRequired     bool       `json:"roleRequired"`
+	MaxRoleImbalance *int       `json:"maxRoleImbalance,omitempty"`
+	RegistrationOpen bool       `json:"registrationOpen"`
+	RegOpensAt       *time.Time `json:"regOpensAt,omitempty"`
+	RegClosesAt      *time.Time `json:"regClosesAt,omitempty"`
 }
 
 type exportedPhoto struct {

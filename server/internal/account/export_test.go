@@ -41,6 +41,23 @@ func TestExportDescribesARegistration(t *testing.T) {
 	}}, export["registrations"])
 }
 
+func TestExportHasEverySubmittedFieldOfAnEvent(t *testing.T) {
+	t.Parallel()
+	organizer := apitest.NewServer(t).NewUser()
+	organizer.CreateDraft(
+		apitest.WithSchool(organizer.CreateSchool().ID), apitest.WithCover(organizer.UploadPhoto()),
+		apitest.WithCapacity(20), apitest.WithRoleBalance(2), apitest.WithWeeklyOccurrences(2),
+		func(input *api.EventInput) {
+			input.WebsiteURL, input.RegOpensAt, input.RegClosesAt = new("example.org"), new("2027-02-01T10:00"), new("2027-02-02T17:00")
+		})
+
+	exported := fetchExport(organizer)["createdEvents"].([]any)[0]
+
+	for field := range api.GetDocument().Components.Schemas["EventInput"].Value.Properties {
+		assert.Contains(t, exported, field)
+	}
+}
+
 func TestExportHasNothingAboutOtherUsers(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -88,7 +88,7 @@ func (m *waitlistMachine) Check(t *rapid.T) {
 func TestRandomActionsKeepWaitlistInvariants(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	users := createUsers(server, 12)
+	users := server.NewUsers(12)
 
 	rapid.Check(t, func(t *rapid.T) {
 		event := server.PublishEvent(

@@ -2,7 +2,6 @@ package apitest
 
 import (
 	"slices"
-	"strings"
 
 	"github.com/stretchr/testify/require"
 
@@ -20,7 +19,7 @@ func (s *Server) NewNotifier() *notification.Notifier {
 
 // NewNotifierWithMailer is NewNotifier with another Mailer.
 func (s *Server) NewNotifierWithMailer(mailer mail.Mailer) *notification.Notifier {
-	signer, err := auth.NewSigner(strings.Repeat("k", auth.MinKeyLength), s.Clock)
+	signer, err := auth.NewSigner(SigningKey, s.Clock)
 	require.NoError(s.T, err)
 	outbox := notification.NewOutbox(s.DB, mailer, signer, PublicURL)
 	notifier := &notification.Notifier{DB: s.DB, Hub: realtime.NewHub(s.DB, nil), PushSender: s.PushSender, Outbox: outbox}

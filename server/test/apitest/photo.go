@@ -7,22 +7,38 @@ import (
 	"mime/multipart"
 	"net/http"
 	"strings"
+	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"korak/server/api"
 )
 
-// SendFile posts content to /photos as the multipart field fieldName, always named as a JPEG file.
-func (c *Client) SendFile(fieldName string, content []byte) *Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
+// EncodeFileForm returns a multipart form whose field fieldName holds content, always named as a JPEG file.
+func EncodeFileForm(t testing.TB, fieldName string, content []byte) (contentType string, body []byte) {
+	t.Helper()
+	var encoded bytes.Buffer
+	form := multipart.NewWriter(&encoded)
 	part, err := form.CreateFormFile(fieldName, "photo.jpg")
-	require.NoError(c.Server.T, err)
+	require.NoError(t, err)
 	_, err = part.Write(content)
-	require.NoError(c.Server.T, err)
-	require.NoError(c.Server.T, form.Close())
-	return c.SendBytes(http.MethodPost, "/photos", form.FormDataContentType(), body.Bytes())
+	require.NoError(t, err)
+	require.NoError(t, form.Close())
+	return form.FormDataContentType(), encoded.Bytes()
+}
+
+// EncodeSmallPNG returns a valid image file.
+func EncodeSmallPNG(t testing.TB) []byte {
+	t.Helper()
+	var content bytes.Buffer
+	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 8, 8))))
+	return content.Bytes()
+}
+
+// SendFile posts the form of EncodeFileForm to /photos.
+func (c *Client) SendFile(fieldName string, content []byte) *Response {
+	contentType, body := EncodeFileForm(c.Server.T, fieldName, content)
+	return c.SendBytes(http.MethodPost, "/photos", contentType, body)
 }
 
 // SendPhoto tries to upload content.
@@ -31,9 +47,7 @@ func (c *Client) SendPhoto(content []byte) *Response { return c.SendFile("file",
 // UploadPhoto uploads a small image and returns its URL.
 func (c *Client) UploadPhoto() string {
 	c.Server.T.Helper()
-	var content bytes.Buffer
-	require.NoError(c.Server.T, png.Encode(&content, image.NewGray(image.Rect(0, 0, 8, 8))))
-	return DecodeBody[api.Photo](c.SendPhoto(content.Bytes())).URL
+	return DecodeBody[api.Photo](c.SendPhoto(EncodeSmallPNG(c.Server.T))).URL
 }
 
 // GetPhoto requests a URL that UploadPhoto returned.

@@ -16,6 +16,7 @@ import (
 
 	"korak/server/api"
 	"korak/server/internal/app"
+	"korak/server/internal/backup"
 	"korak/server/internal/clock"
 	"korak/server/internal/database"
 	"korak/server/internal/storage"
@@ -27,6 +28,9 @@ var StartTime = time.Date(2027, time.January, 11, 9, 0, 0, 0, time.UTC)
 
 // PublicURL is the origin that links in tests point to.
 const PublicURL = "https://korak.example"
+
+// SigningKey is the same for every server, so a session survives a copy of the database.
+const SigningKey = "signing-key-for-tests-of-32-bytes"
 
 func init() {
 	slog.SetLogLoggerLevel(slog.LevelWarn)
@@ -76,14 +80,21 @@ func NewServer(t testing.TB, options ...ServerOption) *Server {
 // NewServerFromDatabase starts an application whose database file has this content.
 func NewServerFromDatabase(t testing.TB, content []byte, options ...ServerOption) *Server {
 	t.Helper()
+	databasePath := filepath.Join(t.TempDir(), database.FileName)
+	require.NoError(t, os.WriteFile(databasePath, content, 0o600))
+	return OpenServer(t, databasePath, options...)
+}
+
+// OpenServer starts an application over an existing database file.
+func OpenServer(t testing.TB, databasePath string, options ...ServerOption) *Server {
+	t.Helper()
 	server := &Server{
 		T:            t,
 		Clock:        fake.NewClock(StartTime),
 		Mailer:       &fake.Mailer{},
 		PushSender:   &fake.PushSender{},
-		DatabasePath: filepath.Join(t.TempDir(), "korak.db"),
+		DatabasePath: databasePath,
 	}
-	require.NoError(t, os.WriteFile(server.DatabasePath, content, 0o600))
 	var err error
 	server.DB, err = database.Open(t.Context(), server.DatabasePath, server.Clock)
 	require.NoError(t, err)
@@ -91,7 +102,7 @@ func NewServerFromDatabase(t testing.TB, content []byte, options ...ServerOption
 
 	config := app.Config{
 		PublicURL:  PublicURL,
-		SigningKey: "signing-key-for-tests-of-32-bytes",
+		SigningKey: SigningKey,
 		Operator:   api.Operator{Name: "Test operator", ContactEmail: "operator@korak.example"},
 	}
 	dependencies := app.Dependencies{
@@ -127,4 +138,12 @@ func (s *Server) CountRows(table string) int {
 	var rowCount int
 	require.NoError(s.T, s.DB.Get(s.T.Context(), &rowCount, "SELECT count(*) FROM "+table))
 	return rowCount
+}
+
+// CopyDatabase writes a snapshot of the database to a temporary directory and returns its path.
+func (s *Server) CopyDatabase() string {
+	s.T.Helper()
+	path := filepath.Join(s.T.TempDir(), database.FileName)
+	require.NoError(s.T, backup.CopyDatabase(s.T.Context(), s.DatabasePath, path))
+	return path
 }

@@ -27,9 +27,10 @@ type Limit struct {
 // An action whose transaction rolls back is not counted.
 func (l Limit) RecordAction(ctx context.Context, tx *database.Tx, subject string) error {
 	var actionCount int
+	// Without the upper bound, a clock that was set back would keep a limit reached until it caught up.
 	err := tx.Get(ctx, &actionCount,
-		`SELECT count(*) FROM rate_limit_entries WHERE action = ? AND subject = ? AND created_at > ?`,
-		l.Action, subject, tx.Now().Add(-l.Window))
+		`SELECT count(*) FROM rate_limit_entries WHERE action = ? AND subject = ? AND created_at > ? AND created_at < ?`,
+		l.Action, subject, tx.Now().Add(-l.Window), tx.Now().Add(l.Window))
 	if err != nil {
 		return fmt.Errorf("count %s: %w", l.Action, err)
 	}

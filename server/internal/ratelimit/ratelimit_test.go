@@ -55,6 +55,15 @@ func TestWindowReleasesOneActionAtATime(t *testing.T) {
 	assert.Error(t, recordAction(server, "event-1"))
 }
 
+func TestActionsDoNotCountAfterClockMovesBackByTheWindow(t *testing.T) {
+	t.Parallel()
+	server := newServerAtLimit(t)
+
+	server.Clock.SetTime(apitest.StartTime.Add(-limit.Window))
+
+	assert.NoError(t, recordAction(server, "event-1"))
+}
+
 func TestRevertActionReleasesOneAction(t *testing.T) {
 	t.Parallel()
 	server := newServerAtLimit(t)

@@ -4,8 +4,6 @@ package validation
 import (
 	"fmt"
 	"strings"
-	"unicode"
-	"unicode/utf8"
 
 	"korak/server/api"
 	"korak/server/internal/apperror"
@@ -53,25 +51,4 @@ func NewFieldError(field string, code api.FieldErrorCode, format string, args ..
 	var validator Validator
 	validator.AddError(field, code, format, args...)
 	return validator.Err()
-}
-
-// CheckText returns value trimmed, and checks its length in code points.
-func (v *Validator) CheckText(field, value string, minLength, maxLength int) string {
-	text := TrimText(value)
-	switch length := utf8.RuneCountInString(text); {
-	case length == 0 && minLength > 0:
-		v.AddError(field, api.FieldErrorCodeRequired, "is required")
-	case length < minLength:
-		v.AddLimitError(field, api.FieldErrorCodeTooShort, minLength, "has %d characters; the minimum is %d", length, minLength)
-	case length > maxLength:
-		v.AddLimitError(field, api.FieldErrorCodeTooLong, maxLength, "has %d characters; the limit is %d", length, maxLength)
-	}
-	return text
-}
-
-// TrimText removes surrounding white space, and the byte order mark that JavaScript's trim removes.
-func TrimText(value string) string {
-	return strings.TrimFunc(value, func(character rune) bool {
-		return unicode.IsSpace(character) || character == '\uFEFF'
-	})
 }

@@ -19,6 +19,21 @@ func TestCheckTextCountsCodePointsAfterTrimming(t *testing.T) {
 	assert.NoError(t, validator.Err())
 }
 
+func TestCheckTextRemovesControlCharactersExceptWhiteSpace(t *testing.T) {
+	t.Parallel()
+	var validator validation.Validator
+
+	assert.Equal(t, "Salsa\n\tBachata", validator.CheckText("description", "\x00 Sal\x02sa\n\tBachata", 0, 100))
+}
+
+func TestInvisibleTextIsEmpty(t *testing.T) {
+	t.Parallel()
+	var validator validation.Validator
+
+	assert.Empty(t, validator.CheckText("title", "\u200b \u200e", 3, 120))
+	assert.ErrorContains(t, validator.Err(), "title is required")
+}
+
 func TestErrHoldsFirstErrorOfEachField(t *testing.T) {
 	t.Parallel()
 	var validator validation.Validator

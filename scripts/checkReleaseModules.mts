@@ -7,8 +7,15 @@ import {build} from 'vite';
 
 const FORBIDDEN_PATH_PATTERN = /^(server\/)?(dev|test)(\/|$)/;
 
+/** Metro writes an index map, with one section for each module. */
+interface IndexSourceMap {
+  sections: {map: {sources: string[]}}[];
+}
+
 function listBundleModules(platform: string): string[] {
-  return JSON.parse(readFileSync(`build/bundles/${platform}.js.map`, 'utf8')).sources;
+  const content = readFileSync(`build/bundles/${platform}.js.map`, 'utf8');
+  const sourceMap: IndexSourceMap = JSON.parse(content);
+  return sourceMap.sections.flatMap(section => section.map.sources);
 }
 
 /** Reads the module graph, because a chunk omits a module whose constants were inlined. */

@@ -25,7 +25,7 @@ export default {
   },
   followed: {
     open: 'Schools and teachers I follow',
-    empty: "You aren't following anyone yet.",
+    empty: "You aren't following anyone yet",
     description: 'Follow a school or teacher to hear about their new events.',
     findSchools: 'Find schools',
     findTeachers: 'Find teachers',

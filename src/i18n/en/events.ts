@@ -7,7 +7,7 @@ export default {
     waitlisted: 'Waitlisted · {{position}}',
     full: 'Full',
     weekly: 'Weekly',
-    biweekly: 'Biweekly',
+    biweekly: 'Every 2 weeks',
     monthly: 'Monthly',
     custom: 'Series',
   },

@@ -36,5 +36,5 @@ export default {
   unreadCount_other: '{{count}} unread',
   screenFailed: "This screen didn't load.",
   notFoundDescription: 'The link may be mistyped or out of date.',
-  openDiscover: 'Open Discover',
+  openDiscover: 'Discover events',
 };

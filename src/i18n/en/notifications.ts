@@ -37,7 +37,7 @@ export default {
     invalidLink: {
       title: "This link doesn't work",
       description:
-        'It is incomplete or has expired. You can turn e-mail notifications off in Profile.',
+        "It's incomplete or has expired. You can turn e-mail notifications off in Profile.",
     },
   },
 };

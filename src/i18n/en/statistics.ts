@@ -10,7 +10,7 @@ export default {
     waitlistCount: 'Waitlist',
     fillRate: 'Fill rate',
   },
-  presentFigures: 'Waitlist and fill rate always show the present.',
+  presentFigures: 'Waitlist and fill rate always show current figures.',
   viewCount_one: '{{count, number}} view',
   viewCount_other: '{{count, number}} views',
   chart: {

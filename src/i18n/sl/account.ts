@@ -26,7 +26,7 @@ export default {
   },
   followed: {
     open: 'Šole in učitelji, ki jih spremljam',
-    empty: 'Za zdaj še nikogar ne spremljaš.',
+    empty: 'Za zdaj še nikogar ne spremljaš',
     description: 'Spremljaj šolo ali učitelja in obvestili te bomo o novih dogodkih.',
     findSchools: 'Poišči šole',
     findTeachers: 'Poišči učitelje',
@@ -48,7 +48,7 @@ export default {
       profiles: {
         title: 'Učiteljske profile in vloge v ekipah',
         description:
-          'Prihajajoče dogodke, ki jih gostijo tvoji profili, odpovemo. Dogodki in fotografije šol ostanejo.',
+          'Prihajajoče dogodke, ki jih organizirajo tvoji profili, odpovemo. Dogodki in fotografije šol ostanejo.',
       },
     },
     soleAdmin: {

@@ -15,7 +15,7 @@ export default {
   column: {
     name: 'Ime',
     role: 'Vloga',
-    partner: 'Partner',
+    partner: 'V paru',
     registeredAt: 'Rezervirano',
     checkIn: 'Prihod',
   },
@@ -33,16 +33,16 @@ export default {
   openMenu: 'Možnosti: {{name}}',
   confirmedToast: '{{name}} ima potrjeno mesto',
   addPlace: {
-    title: 'Dogodek je poln',
-    message: 'Dodaš še eno mesto, da se {{name}} lahko pridruži?',
+    title: 'Vsa mesta so zasedena',
+    message: 'Želiš dodati še eno mesto, da se {{name}} lahko pridruži?',
     confirm: 'Dodaj mesto',
   },
   cancel: {
     action: 'Prekliči rezervacijo',
     scope: {this: 'Prekliči za ta termin', following: 'Prekliči za ta in naslednje termine'},
     title: {
-      this: 'Prekličeš to rezervacijo?',
-      following: 'Prekličeš za ta in vse naslednje termine?',
+      this: 'Želiš preklicati to rezervacijo?',
+      following: 'Želiš preklicati za ta in vse naslednje termine?',
     },
     placeLoss: '{{name}} prejme obvestilo. Če kdo čaka, gre mesto naslednjemu s čakalnega seznama.',
     positionLoss: '{{name}} prejme obvestilo in ne bo več na čakalnem seznamu.',
@@ -52,7 +52,7 @@ export default {
   },
   noMatches: {
     title: 'Ni nikogar s tem imenom',
-    description: 'Preveri zapis ali poskusi z imenom partnerja.',
+    description: 'Preveri zapis ali poskusi z imenom soplesalca ali soplesalke.',
     action: 'Pokaži vse',
   },
   empty: {

@@ -68,7 +68,7 @@ export default {
     defaults: 'Za vse uvožene dogodke',
     defaultsHint: 'Vsak osnutek lahko pred objavo še spremeniš.',
     cityHint: 'Velja tudi kot prizorišče dogodkov brez lokacije.',
-    submit: 'Prikaži predogled',
+    submit: 'Pokaži predogled',
   },
   preview: {
     title: 'Predogled',

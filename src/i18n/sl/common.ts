@@ -21,7 +21,7 @@ export default {
   save: 'Shrani',
   saved: 'Shranjeno',
   search: 'Iskanje',
-  seeAll: 'Prikaži vse',
+  seeAll: 'Pokaži vse',
   settings: 'Nastavitve',
   share: 'Deli',
   signIn: 'Prijava',

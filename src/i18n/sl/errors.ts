@@ -20,7 +20,7 @@ export default {
     sole_admin: 'Tvoja plesna šola nima drugega skrbnika. Najprej jo predaj ali izbriši.',
     last_admin: 'Plesna šola potrebuje skrbnika. To vlogo najprej dodeli komu drugemu.',
     already_member: 'Ta oseba je že v ekipi.',
-    host_required: 'Za gostitelja izberi svojo plesno šolo ali učiteljski profil.',
+    host_required: 'Za organizatorja izberi svojo plesno šolo ali učiteljski profil.',
     teacher_opted_out:
       'Eden od profilov je bil umaknjen s tega dogodka. Znova ga lahko doda le njegov lastnik.',
     version_conflict: 'Med tvojim urejanjem je dogodek spremenil nekdo drug.',

@@ -4,7 +4,7 @@ export default {
     profile: 'Opozori na neprimeren profil',
     reason: 'Kaj je narobe?',
     comment: 'Podrobnosti (neobvezno)',
-    confidentiality: 'Avtor ne izve, kdo nas je opozoril.',
+    confidentiality: 'Avtor ne izve, od koga je opozorilo.',
     send: 'Pošlji v pregled',
     sent: 'Hvala za opozorilo. Vsebino bomo pregledali.',
   },

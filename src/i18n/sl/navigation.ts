@@ -12,7 +12,7 @@ export default {
     FollowedProfiles: 'Spremljaš',
     BlockedProfiles: 'Blokirani profili',
     DeleteAccount: 'Izbris računa',
-    Unsubscribe: 'E-poštna obvestila',
+    Unsubscribe: 'Obvestila po e-pošti',
     Privacy: 'Zasebnost',
     Terms: 'Pogoji uporabe',
     Credits: 'Viri in licence',

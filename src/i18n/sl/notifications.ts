@@ -25,19 +25,20 @@ export default {
   unsubscribe: {
     title: 'Obvestila po e-pošti',
     action: 'Izklopi',
-    openProfile: 'Odpri profil',
+    openProfile: 'Odpri Profil',
     confirm: {
-      title: 'Izklopim obvestila po e-pošti?',
+      title: 'Želiš izklopiti obvestila po e-pošti?',
       description:
         'Spremembe, odpovedi in sporočila organizatorjev te bodo čakali samo v aplikaciji. Kode za prijavo bodo še vedno prihajale po e-pošti.',
     },
     done: {
       title: 'Obvestila po e-pošti so izklopljena',
-      description: 'Kadar koli jih lahko znova vklopiš v profilu.',
+      description: 'Kadar koli jih lahko znova vklopiš v Profilu.',
     },
     invalidLink: {
       title: 'Ta povezava ne deluje',
-      description: 'Je nepopolna ali pa je potekla. Obvestila po e-pošti lahko izklopiš v profilu.',
+      description:
+        'Povezava je nepopolna ali pa je potekla. Obvestila po e-pošti lahko izklopiš v Profilu.',
     },
   },
 };

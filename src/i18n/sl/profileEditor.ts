@@ -24,7 +24,7 @@ export default {
   },
   deletion: {
     action: 'Izbriši profil',
-    title: 'Želiš izbrisati profil {{name}}?',
+    title: 'Želiš izbrisati profil »{{name}}«?',
     futureEvents_one:
       'Odpovedan bo {{count, number}} prihajajoči dogodek, udeleženci pa bodo obveščeni.',
     futureEvents_two:

@@ -25,7 +25,7 @@ export default {
   },
   empty: {
     title: 'Statistike še ni',
-    description: 'Objavi dogodek in tukaj spremljaj njegove oglede, spremljanja in rezervacije.',
+    description: 'Objavi dogodek in tukaj poglej njegove oglede, spremljanja in rezervacije.',
     action: 'Nov dogodek',
     showAll: 'Pokaži vse profile',
   },

@@ -9,7 +9,7 @@ export default {
     active: {title: 'Člani', hint: 'Člani s profilom učitelja so prikazani na strani šole.'},
   },
   roleDescription: {
-    teacher: 'Ureja dogodke, na katerih je naveden.',
+    teacher: 'Ureja dogodke, pri katerih sodeluje.',
     admin: 'Upravlja profil, ekipo in vse dogodke.',
   },
   invite: {

@@ -17,6 +17,16 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return isApiError(error) && codes.includes(error.code);
 }
 
+/** The record is deleted or closed to the user, so a cached copy of it must not be shown. */
+export function isAccessError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found', 'forbidden');
+}
+
+/** No response arrived, so the request may or may not have reached the server. */
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, 'timeout', 'network');
+}
+
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError<ErrorBody | undefined>(error)) {
     throw error;

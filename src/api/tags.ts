@@ -21,7 +21,7 @@ export const tagTypes = [
 
 export type TagType = (typeof tagTypes)[number];
 
-export function getListTag<Type extends TagType>(type: Type) {
+function getListTag<Type extends TagType>(type: Type) {
   return {type, id: 'LIST'};
 }
 

@@ -11,16 +11,15 @@ interface Props {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  hint?: string;
   error?: string;
   ref?: Ref<ViewInstance>;
 }
 
-export function CheckboxRow({label, value, onChange, hint, error, ref}: Props) {
+export function CheckboxRow({label, value, onChange, error, ref}: Props) {
   const uncheckedTone = error ? 'danger' : 'secondary';
 
   return (
-    <FormField hint={hint} error={error}>
+    <FormField error={error}>
       <Touchable
         ref={ref}
         role="checkbox"

@@ -1,8 +1,8 @@
 import {render, screen, userEvent} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
+import {FormTextField} from '../forms/FormTextField';
 import {ThemeProvider} from '../theme/ThemeProvider';
 import {Button} from './Button';
-import {FormTextField} from './FormTextField';
 import {SearchField} from './SearchField';
 import {TextField} from './TextField';
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {FormTextField} from '../components/FormTextField';
+import {FormTextField} from './FormTextField';
 
 /** Edits `websiteUrl` of the enclosing FormProvider. */
 export function WebsiteField() {

@@ -4,12 +4,12 @@ import {getFieldErrorMessage} from '../api/errorMessages';
 
 /**
  * Shows the `fields` of an API error under the form fields of the same name and focuses the first.
- * Returns those names; when there are none, the caller shows the error some other way.
+ * Returns false when no form field matches, so that the caller shows the error some other way.
  */
 export function applyServerErrors<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
   error: unknown,
-): Path<Values>[] {
+): boolean {
   const fieldErrors = Object.entries((isApiError(error) && error.fields) || {}).filter(
     ([name]) => get(form.getValues(), name) !== undefined,
   );
@@ -17,5 +17,5 @@ export function applyServerErrors<Values extends FieldValues>(
     const message = getFieldErrorMessage(fieldError);
     form.setError(name as Path<Values>, {type: 'server', message}, {shouldFocus: index === 0});
   });
-  return fieldErrors.map(([name]) => name as Path<Values>);
+  return fieldErrors.length > 0;
 }

@@ -1,4 +1,4 @@
-import {array, string} from 'yup';
+import {string} from 'yup';
 import {getFieldErrorMessage} from '../api/errorMessages';
 import type {FieldErrorCode} from '../api/schema';
 import {i18n} from '../i18n';
@@ -56,12 +56,4 @@ export function createIntegerTextSchema({min, max}: {min: number; max: number}) 
       }
       return Number(text) <= max || createError({message: createFieldMessage('too_large', max)});
     });
-}
-
-/** A multiple choice, such as style slugs or teacher ids. */
-export function createSelectionSchema({isRequired, max}: {isRequired: boolean; max: number}) {
-  return array(string().defined())
-    .defined()
-    .min(isRequired ? 1 : 0, createFieldMessage('required'))
-    .max(max, createFieldMessage('too_many', max));
 }

@@ -5,7 +5,6 @@ import type {Language} from '../api/schema';
 
 export type DateStyle =
   | 'day' // 10
-  | 'month' // Jan
   | 'weekday' // Sunday
   | 'shortWeekday' // Sun
   | 'short' // 10 Jan
@@ -25,7 +24,6 @@ export const locales: Record<Language, LocaleSettings> = {
     dateLocale: enGB,
     datePatterns: {
       day: ['d'],
-      month: ['MMM'],
       weekday: ['EEEE'],
       shortWeekday: ['EEE'],
       short: ['d MMM', 'd MMM y'],
@@ -39,7 +37,6 @@ export const locales: Record<Language, LocaleSettings> = {
     dateLocale: sl,
     datePatterns: {
       day: ['d.'],
-      month: ['MMM'],
       weekday: ['EEEE'],
       shortWeekday: ['EEE'],
       short: ['d. MMM', 'd. MMM y'],

@@ -14,3 +14,16 @@ export function splitFoldedWords(text: string): string[] {
   const foldedText = letters.map(letter => FOLDED_LETTERS[letter] ?? letter).join('');
   return foldedText.split(WORD_SEPARATORS).filter(Boolean);
 }
+
+/** Reports whether each of `prefixes` starts one of `words`. */
+export function matchesPrefixes(words: readonly string[], prefixes: readonly string[]): boolean {
+  return prefixes.every(prefix => words.some(word => word.startsWith(prefix)));
+}
+
+/** The result of `condition && text`. */
+export type OptionalText = string | false | null | undefined;
+
+/** Joins the facts that are present: `School · Ljubljana · 1.2 km`. */
+export function joinFacts(facts: readonly OptionalText[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

@@ -5,7 +5,7 @@ import type {LocalDate, WallClockTime} from '../api/schema';
 // times that the device's own daylight saving change skips.
 
 const MILLISECONDS_PER_MINUTE = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
+export const MINUTES_PER_DAY = 24 * 60;
 
 /** Returns the `YYYY-MM-DD` of an RFC 3339 time, a wall-clock time or a local date. */
 export function getLocalDate(time: string): LocalDate {

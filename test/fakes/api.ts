@@ -1,7 +1,7 @@
 import {AxiosError, type AxiosAdapter} from 'axios';
 import type {ErrorBody, ErrorCode} from '../../src/api/schema';
 
-export type RecordedRequest = {
+type RecordedRequest = {
   method: string;
   path: string;
   params: Record<string, unknown>;

@@ -1,16 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getErrorMessage} from '../../api/errorMessages';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {mdiAlertCircleOutline} from '../../theme/icons.generated';
 import {spacing} from '../../theme/tokens';
-import {Banner} from '../Banner';
+import {RetryBanner} from '../RetryBanner';
 import {Spinner} from '../Spinner';
 import type {PagedQuery} from './pagedQuery';
 
 /** Ends a list that already shows items with a spinner, or with the failure and Retry. */
 export function PageFooter({query}: {query: PagedQuery}) {
-  const {t} = useTranslation();
   const isOnline = useIsOnline();
 
   if (query.isFetching) {
@@ -21,14 +18,9 @@ export function PageFooter({query}: {query: PagedQuery}) {
     return null;
   }
   return (
-    <Banner
-      tone="warning"
-      icon={mdiAlertCircleOutline}
+    <RetryBanner
       message={getErrorMessage(query.error)}
-      action={{
-        label: t('retry'),
-        onPress: query.isFetchNextPageError ? query.fetchNextPage : query.refetch,
-      }}
+      onRetry={query.isFetchNextPageError ? query.fetchNextPage : query.refetch}
     />
   );
 }

@@ -5,7 +5,7 @@ import {CARD_PADDING} from '../Card';
 import {Text} from '../Text';
 import {CardSegment} from './CardSegment';
 
-export type TableColumn<Name extends string> = {name: Name; style: ViewStyle};
+type TableColumn<Name extends string> = {name: Name; style: ViewStyle};
 
 interface RowProps<Name extends string> {
   columns: readonly TableColumn<Name>[];

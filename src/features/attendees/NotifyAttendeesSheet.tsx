@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {hasErrorCode} from '../../api/apiError';
+import {isConnectionError} from '../../api/apiError';
 import {getErrorMessage} from '../../api/errorMessages';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -74,7 +74,7 @@ export function NotifyAttendeesSheet({navigation, route}: ScreenProps<'NotifyAtt
         <Banner tone="danger" icon={mdiAlertCircleOutline} message={getErrorMessage(submitError)} />
       )}
       <Button
-        label={t(hasErrorCode(submitError, 'timeout', 'network') ? 'common:retry' : 'notify.send')}
+        label={t(isConnectionError(submitError) ? 'common:retry' : 'notify.send')}
         icon={mdiSendOutline}
         isLoading={isSubmitting}
         isDimmed={!isOnline}

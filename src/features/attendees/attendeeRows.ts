@@ -1,5 +1,5 @@
 import type {Registration, RegistrationStatus} from '../../api/schema';
-import {splitFoldedWords} from '../../utils/text';
+import {matchesPrefixes, splitFoldedWords} from '../../utils/text';
 
 /** A longer waitlist would push the confirmed attendees out of reach. */
 const COLLAPSED_WAITLIST_LENGTH = 5;
@@ -44,11 +44,6 @@ function compareNames(first: Registration, second: Registration): number {
   return Number(firstName > secondName) - Number(firstName < secondName);
 }
 
-function matchesPrefixes(registration: Registration, prefixes: string[]): boolean {
-  const {words} = getFoldedNames(registration);
-  return prefixes.every(prefix => words.some(word => word.startsWith(prefix)));
-}
-
 function buildGroupRows(
   group: AttendeeGroup,
   members: Registration[],
@@ -79,7 +74,9 @@ export function buildAttendeeRows(
   {searchText = '', isWaitlistExpanded = false} = {},
 ): AttendeeListRow[] {
   const prefixes = splitFoldedWords(searchText);
-  const matches = registrations.filter(registration => matchesPrefixes(registration, prefixes));
+  const matches = registrations.filter(registration =>
+    matchesPrefixes(getFoldedNames(registration).words, prefixes),
+  );
   const listMembers = (group: AttendeeGroup) =>
     matches.filter(({status}) => GROUPS_BY_STATUS[status] === group);
   const maxWaitlistLength =

@@ -1,4 +1,4 @@
-import {hasErrorCode} from '../../api/apiError';
+import {isAccessError} from '../../api/apiError';
 import {useGetEventQuery} from '../events/api';
 import {useLiveEvent} from '../live/useLiveEvent';
 import {useListAttendeesQuery} from './api';
@@ -14,7 +14,7 @@ export function useAttendees(eventId: string, {skip}: {skip: boolean}) {
   const registrations = listQuery.currentData;
   const error = listQuery.error ?? eventQuery.error;
   // A failed refetch keeps the previous list, which someone who lost access must not go on seeing.
-  const hasLostAccess = hasErrorCode(error, 'forbidden', 'not_found');
+  const hasLostAccess = isAccessError(error);
 
   async function refetch() {
     const [eventResult, listResult] = await Promise.all([

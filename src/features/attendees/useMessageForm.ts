@@ -28,7 +28,7 @@ export function useMessageForm(eventId: string, onSent: (result: MessageResult) 
   const idsByBodyRef = useRef(new Map<string, string>());
 
   function showSubmitError(error: unknown) {
-    if (applyServerErrors(form, error).length === 0) {
+    if (!applyServerErrors(form, error)) {
       setSubmitError(error);
     }
   }

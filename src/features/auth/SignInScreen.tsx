@@ -1,9 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform} from 'react-native';
+import {Platform} from 'react-native';
 import type {Session} from '../../api/schema';
 import {Banner} from '../../components/Banner';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch, useAppSelector} from '../../state/hooks';
 import {usePendingActionRef} from '../../state/PendingActionProvider';
@@ -46,16 +47,10 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
     [pendingActionRef],
   );
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || step !== 'code') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep('email');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
+  useHardwareBack(Platform.OS === 'android' && step === 'code', () => {
+    setStep('email');
+    return true;
+  });
 
   function showCodeStep(recipient: string) {
     setEmail(recipient);

@@ -46,7 +46,7 @@ function ImportSteps({initialHost}: {initialHost: Profile}) {
   });
 
   function showError(error: unknown) {
-    if (FILE_ERROR_CODES.some(code => hasErrorCode(error, code))) {
+    if (hasErrorCode(error, ...FILE_ERROR_CODES)) {
       setResponse(undefined);
       form.setError('file', {message: getErrorMessage(error)});
     } else {

@@ -1,9 +1,10 @@
-import {createSelectionSchema} from '../../forms/schemas';
+import {array, string} from 'yup';
+import {createFieldMessage} from '../../forms/schemas';
 import {i18n} from '../../i18n';
 
 export const MAX_STYLE_COUNT = 20;
 
-export const stylesSchema = createSelectionSchema({isRequired: true, max: MAX_STYLE_COUNT}).min(
-  1,
-  () => i18n.t('profileEditor:styles.required'),
-);
+export const stylesSchema = array(string().defined())
+  .defined()
+  .min(1, () => i18n.t('profileEditor:styles.required'))
+  .max(MAX_STYLE_COUNT, createFieldMessage('too_many', MAX_STYLE_COUNT));

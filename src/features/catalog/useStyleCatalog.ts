@@ -3,7 +3,7 @@ import type {Language, Style, StyleFamily} from '../../api/schema';
 import {useLanguage} from '../../i18n/useLanguage';
 import {useListStylesQuery} from './api';
 
-export interface StyleCatalog {
+interface StyleCatalog {
   /** In catalog order; empty until it has loaded. */
   styles: readonly Style[];
   /** Returns `slug` itself for a style that is not in `styles`. */

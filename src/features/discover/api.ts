@@ -4,7 +4,7 @@ import {getListTags} from '../../api/tags';
 
 type NewProfileQuery = NonNullable<operations['listNewProfiles']['parameters']['query']>;
 
-export const discoverApi = baseApi.injectEndpoints({
+const discoverApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listNewProfiles: build.query<ProfileCard[], NewProfileQuery>({
       query: params => ({url: '/new-profiles', params}),

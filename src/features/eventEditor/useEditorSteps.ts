@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {BackHandler, Platform, type ScrollViewInstance, type ViewInstance} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {Platform, type ScrollViewInstance, type ViewInstance} from 'react-native';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {
   fieldsByStep,
   listInvalidFields,
@@ -36,16 +37,7 @@ export function useEditorSteps(form: EventForm, initialStep?: Step) {
     }
   }, [form, target]);
 
-  const handleBackPress = useEffectEvent(openPreviousStep);
-
-  useEffect(() => {
-    if (Platform.OS === 'android' && isScreenFocused) {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-        handleBackPress(),
-      );
-      return () => subscription.remove();
-    }
-  }, [isScreenFocused]);
+  useHardwareBack(Platform.OS === 'android' && isScreenFocused, openPreviousStep);
 
   function focusFirstError() {
     const [firstField] = listInvalidFields(form);

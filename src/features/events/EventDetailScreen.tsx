@@ -1,6 +1,5 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {hasErrorCode} from '../../api/apiError';
+import {isAccessError} from '../../api/apiError';
 import type {EventCard} from '../../api/schema';
 import {CoverScreen} from '../../components/CoverScreen';
 import {QueryErrorState} from '../../components/QueryErrorState';
@@ -8,6 +7,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {useScreenTitle} from '../../hooks/useScreenTitle';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../state/hooks';
 import {selectCachedCard} from '../follows/selectCachedCard';
@@ -24,19 +24,14 @@ export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'
   const refreshControl = useRefreshControl(query);
   const {currentData: detail, error} = query;
   const event = useAppSelector(state => detail ?? selectCachedCard<EventCard>(state, eventId));
-  const title = event?.title;
   const errorProps = {error, onRetry: query.refetch, isRetrying: query.isFetching};
 
   useRecordView(eventId);
   useLiveEvent(eventId);
 
-  useEffect(() => {
-    if (title) {
-      navigation.setOptions({title});
-    }
-  }, [navigation, title]);
+  useScreenTitle(event?.title);
 
-  if (event && !hasErrorCode(error, 'not_found', 'forbidden')) {
+  if (event && !isAccessError(error)) {
     return (
       <EventDetailLayout
         key={eventId}

@@ -3,7 +3,7 @@ import type {FollowInput} from '../../api/schema';
 import type {AppDispatch} from '../../state/rootReducer';
 import {updateCachedFollow} from './updateCachedFollow';
 
-export type FollowChange = FollowInput & {isFollowed: boolean};
+type FollowChange = FollowInput & {isFollowed: boolean};
 
 export const followsApi = baseApi.injectEndpoints({
   endpoints: build => ({

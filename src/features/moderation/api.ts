@@ -11,7 +11,7 @@ function getBlockDependentTags(_result: unknown, error: unknown): TagType[] {
 
 const moderationApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    createReport: build.mutation<void, ReportInput>({
+    createReport: build.mutation<null, ReportInput>({
       query: body => ({url: '/reports', method: 'POST', body}),
     }),
     listBlockedProfiles: build.infiniteQuery<ProfileCardList, void, number>({
@@ -19,11 +19,11 @@ const moderationApi = baseApi.injectEndpoints({
       query: ({pageParam}) => ({url: '/me/blocks', params: {page: pageParam}}),
       providesTags: ['Blocks'],
     }),
-    createBlock: build.mutation<void, string>({
+    createBlock: build.mutation<null, string>({
       query: profileId => ({url: '/me/blocks', method: 'POST', body: {profileId}}),
       invalidatesTags: getBlockDependentTags,
     }),
-    deleteBlock: build.mutation<void, string>({
+    deleteBlock: build.mutation<null, string>({
       query: profileId => ({url: `/me/blocks/${encodeURIComponent(profileId)}`, method: 'DELETE'}),
       invalidatesTags: getBlockDependentTags,
     }),

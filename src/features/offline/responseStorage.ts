@@ -19,7 +19,7 @@ const KEY_PREFIXES_BY_ENDPOINT: Record<string, string | undefined> = {
   [catalogApi.endpoints.listStyles.name]: 'catalog:',
 };
 
-export type SavedResponse = {
+type SavedResponse = {
   data: unknown;
   /** When the server sent `data`, as a Unix timestamp in milliseconds. */
   savedAt: number;

@@ -1,12 +1,12 @@
-import {hasErrorCode} from '../../api/apiError';
+import {hasErrorCode, isAccessError} from '../../api/apiError';
 import {baseApi} from '../../api/baseApi';
 import type {AppThunk} from '../../state/rootReducer';
 import {selectAccountId} from '../../state/sessionSlice';
 import {responseRestored, selectQueries} from './offlineSlice';
 import {getStorageKey, loadResponse, saveResponse} from './responseStorage';
 
-function isAccessError(error: unknown): boolean {
-  return hasErrorCode(error, 'not_found', 'forbidden', 'unauthenticated');
+function isRefusal(error: unknown): boolean {
+  return isAccessError(error) || hasErrorCode(error, 'unauthenticated');
 }
 
 function restoreResponse(queryCacheKey: string, storageKey: string): AppThunk {
@@ -14,7 +14,7 @@ function restoreResponse(queryCacheKey: string, storageKey: string): AppThunk {
     const response = await loadResponse(cache, storageKey);
     // The server may have answered, or the account changed, while storage was read.
     const query = selectQueries(getState())[queryCacheKey];
-    if (!response || !query || query.data || isAccessError(query.error)) {
+    if (!response || !query || query.data || isRefusal(query.error)) {
       return;
     }
     if (response.accountId !== null && response.accountId !== selectAccountId(getState())) {
@@ -43,7 +43,7 @@ export function syncQuery(queryCacheKey: string): AppThunk {
         savedAt,
         accountId: selectAccountId(getState()),
       });
-    } else if (isAccessError(error)) {
+    } else if (isRefusal(error)) {
       await cache.removeItem(storageKey);
     } else if (status === 'pending' && !data) {
       await dispatch(restoreResponse(queryCacheKey, storageKey));

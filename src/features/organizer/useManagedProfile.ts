@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {ManagedProfile} from '../../api/schema';
 import {mdiChartBar} from '../../theme/icons.generated';
+import {joinFacts} from '../../utils/text';
 import {useProfileLink} from '../catalog/useProfileLink';
 import {useProfileTools} from '../profiles/useProfileTools';
 
@@ -24,7 +25,7 @@ export function useManagedProfile({profile, memberRole, followerCount, canEdit}:
   };
 
   return {
-    summary: summaryParts.filter(Boolean).join(' · '),
+    summary: joinFacts(summaryParts),
     openProfile,
     managerActions: canEdit ? [...tools, statisticsAction] : [],
   };

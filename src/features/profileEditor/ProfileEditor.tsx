@@ -53,7 +53,7 @@ export function ProfileEditor({title, kind, profileId, defaultValues}: Props) {
   }
 
   function showSaveError(error: unknown) {
-    if (applyServerErrors(form, error).length === 0) {
+    if (!applyServerErrors(form, error)) {
       showErrorToast(error);
     }
   }

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {hasErrorCode} from '../../api/apiError';
+import {hasErrorCode, isAccessError} from '../../api/apiError';
 import type {ProfileCard} from '../../api/schema';
 import {CoverScreen} from '../../components/CoverScreen';
 import {QueryErrorState} from '../../components/QueryErrorState';
@@ -9,6 +8,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScreenScrollView} from '../../components/ScreenScrollView';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {useAppSelector} from '../../state/hooks';
 import {useSearchEventsInfiniteQuery} from '../events/api';
 import {selectCachedCard} from '../follows/selectCachedCard';
@@ -27,13 +27,8 @@ export function ProfileDetail({kind, id}: ProfileKey) {
   const refreshControl = useRefreshControl(query, eventsQuery.refetch);
   const {currentData: detail, error} = query;
   const profile = useAppSelector(state => detail ?? selectCachedCard<ProfileCard>(state, id));
-  const name = profile?.name;
 
-  useEffect(() => {
-    if (name) {
-      navigation.setOptions({title: name});
-    }
-  }, [name, navigation]);
+  useScreenTitle(profile?.name);
 
   function retryQueries() {
     void query.refetch();
@@ -59,7 +54,7 @@ export function ProfileDetail({kind, id}: ProfileKey) {
     />
   );
 
-  if (profile && !hasErrorCode(error, 'not_found', 'forbidden')) {
+  if (profile && !isAccessError(error)) {
     return (
       <ProfileDetailLayout
         key={id}

@@ -3,9 +3,9 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {v4 as createUuid} from 'uuid';
 import type {EventDetail, Registration} from '../../api/schema';
 import {applyServerErrors} from '../../forms/applyServerErrors';
+import {useClientId} from '../../forms/useClientId';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useGuardedAction} from '../../hooks/useGuardedAction';
 import {useCreateRegistrationsMutation} from './api';
@@ -18,8 +18,7 @@ export function useRegistrationForm(event: EventDetail) {
   const user = useCurrentUser();
   const runGuardedAction = useGuardedAction();
   const [createRegistrations] = useCreateRegistrationsMutation();
-  // Every attempt sends the same id, so that a retry after a timeout creates nothing twice.
-  const [clientId] = useState(() => createUuid());
+  const {clientId} = useClientId();
   const [createdRegistrations, setCreatedRegistrations] = useState<Registration[]>([]);
   const [submitError, setSubmitError] = useState<unknown>();
 
@@ -45,7 +44,7 @@ export function useRegistrationForm(event: EventDetail) {
   }
 
   function showSubmitError(error: unknown) {
-    if (applyServerErrors(form, error).length === 0) {
+    if (!applyServerErrors(form, error)) {
       setSubmitError(error);
     }
   }

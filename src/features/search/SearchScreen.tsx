@@ -19,15 +19,16 @@ export function SearchScreen(screenProps: TabScreenProps<'Search'>) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {segment, queries} = search;
 
-  const [action, secondaryAction] = [
-    ...(appliedFilters.length > 0
-      ? [{label: t('changeFilters'), onPress: () => setIsSheetOpen(true)}]
-      : []),
-    ...(search.text ? [{label: t('clearText'), onPress: () => search.setText('')}] : []),
-  ];
-  const emptyState = (
-    <EmptyState title={t('empty')} action={action} secondaryAction={secondaryAction} />
-  );
+  const filterAction = {label: t('changeFilters'), onPress: () => setIsSheetOpen(true)};
+  const clearAction = search.text
+    ? {label: t('clearText'), onPress: () => search.setText('')}
+    : undefined;
+  const emptyState =
+    appliedFilters.length > 0 ? (
+      <EmptyState title={t('empty')} action={filterAction} secondaryAction={clearAction} />
+    ) : (
+      <EmptyState title={t('empty')} action={clearAction} />
+    );
 
   return (
     <Screen>

@@ -7,7 +7,6 @@ export const DATE_PRESETS = ['today', 'weekend'] as const;
 export const EVENT_TYPES: EventType[] = ['class', 'workshop', 'festival', 'social', 'performance'];
 /** Without `all`, because the server matches events of that level for any of these. */
 export const LEVELS: EventLevel[] = ['beginner', 'intermediate', 'advanced'];
-export const TEACHER_ROLES: TeacherRole[] = ['teacher', 'artist', 'DJ', 'musician'];
 
 export const MAX_TEXT_LENGTH = 200;
 

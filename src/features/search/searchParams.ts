@@ -2,12 +2,12 @@ import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 import type {Style} from '../../api/schema';
 import type {SearchParams} from '../../navigation/routes';
+import {TEACHER_ROLES} from '../catalog/teacherRoles';
 import {DEFAULT_SEARCH_AREA, RADIUS_OPTIONS_KM, type SearchOrigin} from '../location/searchArea';
 import {
   DATE_PRESETS,
   EVENT_TYPES,
   LEVELS,
-  TEACHER_ROLES,
   type DateFilter,
   type SearchFilters,
 } from './searchFilters';

@@ -7,7 +7,7 @@ import type {ProfileSearch} from '../profiles/api';
 import type {DateFilter, SearchFilters} from './searchFilters';
 import {expandFamilies} from './styleFamilies';
 
-export type SearchQueries = {events: EventQuery; schools: ProfileSearch; teachers: ProfileSearch};
+type SearchQueries = {events: EventQuery; schools: ProfileSearch; teachers: ProfileSearch};
 
 interface SearchInput {
   text: string;

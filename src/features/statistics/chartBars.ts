@@ -5,7 +5,7 @@ import {addLocalDays, countLocalDays, getToday, toUtcDate} from '../../utils/wal
 const MIN_ALL_TIME_DAY_COUNT = 7;
 const MAX_LEADING_EMPTY_DAY_COUNT = 365;
 
-export type BarUnit = 'day' | 'week' | 'month';
+type BarUnit = 'day' | 'week' | 'month';
 export type ChartBar = DateRange & {viewCount: number};
 
 const getEarlierDate = (first: LocalDate, second: LocalDate) => (first < second ? first : second);

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {hasErrorCode} from '../../api/apiError';
+import {isAccessError} from '../../api/apiError';
 import {KeyboardAvoidingArea} from '../../components/KeyboardAvoidingArea';
 import {CardListSkeleton} from '../../components/lists/CardListSkeleton';
 import {QueryErrorState} from '../../components/QueryErrorState';
@@ -45,7 +45,7 @@ function Team({schoolId}: {schoolId: string}) {
 
   function renderContent() {
     // A cached list outlives a connection failure, but not the loss of access.
-    if (school && members && !hasErrorCode(error, 'forbidden', 'not_found')) {
+    if (school && members && !isAccessError(error)) {
       return (
         <View style={[styles.sections, isDesktop && styles.columns]}>
           <View style={isDesktop && styles.formColumn}>

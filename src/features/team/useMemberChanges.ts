@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {ProfileCard} from '../../api/schema';
-import {useConfirm} from '../../components/useConfirm';
 import {useToast} from '../../components/useToast';
-import {useEnsureOnline} from '../../hooks/useEnsureOnline';
+import {useConfirmWrite} from '../../hooks/useConfirmWrite';
 import {useGuardedAction} from '../../hooks/useGuardedAction';
 import {mdiCheck} from '../../theme/icons.generated';
 import {useRemoveMemberMutation, useUpdateMemberMutation} from './api';
@@ -11,9 +10,8 @@ export type MemberChange = 'promote' | 'demote' | 'demoteSelf' | 'remove' | 'wit
 
 export function useMemberChanges(school: Pick<ProfileCard, 'id' | 'name'>) {
   const {t} = useTranslation('team');
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const showToast = useToast();
-  const ensureOnline = useEnsureOnline();
   const runGuardedAction = useGuardedAction();
   const [updateMember] = useUpdateMemberMutation();
   const [removeMember] = useRemoveMemberMutation();
@@ -38,13 +36,13 @@ export function useMemberChanges(school: Pick<ProfileCard, 'id' | 'name'>) {
     change: MemberChange,
     member: {id: string; email?: string},
   ): Promise<boolean> {
-    const question = {
+    const isConfirmed = await confirmWrite({
       title: t(`${change}.title`),
       message: t(`${change}.message`, {email: member.email, school: school.name}),
       confirmLabel: t(`${change}.confirm`),
       isDestructive: change !== 'promote' && change !== 'demote',
-    };
-    if (!ensureOnline() || !(await confirm(question))) {
+    });
+    if (!isConfirmed) {
       return false;
     }
     return runGuardedAction(async () => {

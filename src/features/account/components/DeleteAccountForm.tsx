@@ -3,9 +3,9 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '../../../api/errorMessages';
 import {ActionBar} from '../../../components/ActionBar';
-import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {ListGroup} from '../../../components/ListGroup';
+import {RetryBanner} from '../../../components/RetryBanner';
 import {ScreenScrollView} from '../../../components/ScreenScrollView';
 import {Text} from '../../../components/Text';
 import {useConfirm} from '../../../components/useConfirm';
@@ -13,14 +13,13 @@ import {useGuardedAction} from '../../../hooks/useGuardedAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useAppDispatch} from '../../../state/hooks';
 import {sessionEnded} from '../../../state/sessionSlice';
-import {mdiAlertCircleOutline} from '../../../theme/icons.generated';
 import {useDeleteAccountMutation, useGetDeletionPreviewQuery} from '../api';
 import {DeletionPreview} from './DeletionPreview';
 import {DeletionSummary} from './DeletionSummary';
 import {DownloadDataRow} from './DownloadDataRow';
 
 export function DeleteAccountForm({email, onDeleted}: {email: string; onDeleted: () => void}) {
-  const {t} = useTranslation(['account', 'common']);
+  const {t} = useTranslation('account');
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
@@ -53,14 +52,7 @@ export function DeleteAccountForm({email, onDeleted}: {email: string; onDeleted:
     <>
       <ScreenScrollView>
         <Text tone="secondary">{t('deletion.introduction', {email})}</Text>
-        {error && (
-          <Banner
-            tone="warning"
-            icon={mdiAlertCircleOutline}
-            message={getErrorMessage(error)}
-            action={{label: t('common:retry'), onPress: refetch}}
-          />
-        )}
+        {error && <RetryBanner message={getErrorMessage(error)} onRetry={refetch} />}
         {preview && <DeletionPreview {...preview} />}
         <DeletionSummary />
         <ListGroup>

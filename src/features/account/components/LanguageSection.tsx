@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {SegmentedControl} from '../../../components/SegmentedControl';
+import {languages} from '../../../i18n';
 import {useLanguage} from '../../../i18n/useLanguage';
 import {useAppDispatch} from '../../../state/hooks';
 import {changeLanguage} from '../../../state/language';
 import {SettingsSection} from './SettingsSection';
-
-const LANGUAGES = ['en', 'sl'] as const;
 
 export function LanguageSection() {
   const {t} = useTranslation(['account', 'common']);
@@ -16,7 +15,7 @@ export function LanguageSection() {
     <SettingsSection title={t('section.language')}>
       <SegmentedControl
         label={t('section.language')}
-        options={LANGUAGES.map(value => ({value, label: t(`common:language.${value}`)}))}
+        options={languages.map(value => ({value, label: t(`common:language.${value}`)}))}
         value={currentLanguage}
         onChange={language => dispatch(changeLanguage(language))}
       />

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {Registration, SeriesScope} from '../../../api/schema';
 import {ActionSheet} from '../../../components/ActionSheet';
-import {useConfirm} from '../../../components/useConfirm';
 import {useToast} from '../../../components/useToast';
-import {useEnsureOnline} from '../../../hooks/useEnsureOnline';
+import {useConfirmWrite} from '../../../hooks/useConfirmWrite';
 import {useGuardedAction} from '../../../hooks/useGuardedAction';
 import {useFormatters} from '../../../i18n/formatters';
 import {mdiAccountRemoveOutline, mdiCalendarRemoveOutline} from '../../../theme/icons.generated';
@@ -22,27 +21,24 @@ interface Props {
 export function AttendeeMenu({registration, isSeries, ...sheetProps}: Props) {
   const {t} = useTranslation('attendees');
   const {formatDateTime} = useFormatters();
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const showToast = useToast();
-  const ensureOnline = useEnsureOnline();
   const runGuardedAction = useGuardedAction();
   const [cancelRegistration] = useCancelRegistrationMutation();
   const {id: registrationId, eventId, status, attendeeName: name, createdAt} = registration;
   const scopes: SeriesScope[] = isSeries ? ['this', 'following'] : ['this'];
 
   async function confirmAndCancel(scope: SeriesScope) {
-    const isConfirmed =
-      ensureOnline() &&
-      (await confirm({
-        title: t(`cancel.title.${scope}`),
-        message: t(
-          status === 'waitlisted' && scope === 'this' ? 'cancel.positionLoss' : 'cancel.placeLoss',
-          {name},
-        ),
-        confirmLabel: t('cancel.confirm'),
-        cancelLabel: t('cancel.keep'),
-        isDestructive: true,
-      }));
+    const isConfirmed = await confirmWrite({
+      title: t(`cancel.title.${scope}`),
+      message: t(
+        status === 'waitlisted' && scope === 'this' ? 'cancel.positionLoss' : 'cancel.placeLoss',
+        {name},
+      ),
+      confirmLabel: t('cancel.confirm'),
+      cancelLabel: t('cancel.keep'),
+      isDestructive: true,
+    });
     if (isConfirmed) {
       await runGuardedAction(async () => {
         await cancelRegistration({registrationId, eventId, scope}).unwrap();

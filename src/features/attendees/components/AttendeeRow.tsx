@@ -10,6 +10,7 @@ import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/formatters';
 import {spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
+import {joinFacts} from '../../../utils/text';
 import {getWallClockAt} from '../../../utils/wallClock';
 import {AttendeeControls, type AttendeeControlsProps} from './AttendeeControls';
 
@@ -32,7 +33,7 @@ function AttendeeIdentity({
   details: (string | undefined)[];
 }) {
   const {attendeeName, waitlistPosition} = registration;
-  const subtitle = details.filter(Boolean).join(' · ');
+  const subtitle = joinFacts(details);
   return (
     <View style={styles.identity}>
       <Avatar

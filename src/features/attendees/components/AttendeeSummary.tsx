@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import type {EventDetail} from '../../../api/schema';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
-import {Meter} from '../../../components/Meter';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/formatters';
 import {spacing} from '../../../theme/tokens';
-import {getMeterSegments} from '../../registrations/components/AvailabilityCard';
+import {joinFacts} from '../../../utils/text';
+import {OccupancyMeter} from '../../registrations/components/OccupancyMeter';
 
 export function AttendeeSummary({
   event,
@@ -45,14 +45,8 @@ export function AttendeeSummary({
           <Text tone="secondary">{occupancy}</Text>
         )}
       </View>
-      {capacity !== undefined && (
-        <Meter
-          label={t('registrations:takenPlaces')}
-          segments={getMeterSegments(event)}
-          max={capacity}
-        />
-      )}
-      <Text variant="secondary">{countLabels.filter(Boolean).join(' · ')}</Text>
+      <OccupancyMeter event={event} />
+      <Text variant="secondary">{joinFacts(countLabels)}</Text>
     </Card>
   );
 }

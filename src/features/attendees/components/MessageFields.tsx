@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {FormField} from '../../../components/FormField';
-import {FormTextField} from '../../../components/FormTextField';
+import {FormTextField} from '../../../forms/FormTextField';
 import {AudienceSummary} from '../../eventEditor/actions/AudienceSummary';
 import {MAX_MESSAGE_LENGTH, type MessageValues} from '../useMessageForm';
 

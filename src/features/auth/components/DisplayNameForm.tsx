@@ -5,8 +5,8 @@ import {object} from 'yup';
 import {useUpdateCurrentUserMutation} from '../../../api/currentUserApi';
 import {getErrorMessage} from '../../../api/errorMessages';
 import {Button} from '../../../components/Button';
-import {FormTextField} from '../../../components/FormTextField';
 import {applyServerErrors} from '../../../forms/applyServerErrors';
+import {FormTextField} from '../../../forms/FormTextField';
 import {createTextSchema} from '../../../forms/schemas';
 
 const displayNameFormSchema = object({displayName: createTextSchema({min: 1, max: 80})});
@@ -29,7 +29,7 @@ export function DisplayNameForm({initialName = '', submitLabel, onSaved}: Props)
     const {error} = await updateCurrentUser(values);
     if (!error) {
       onSaved?.();
-    } else if (applyServerErrors(form, error).length === 0) {
+    } else if (!applyServerErrors(form, error)) {
       form.setError('displayName', {message: getErrorMessage(error)});
     }
   });

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
-import {FormTextField} from '../../../components/FormTextField';
 import {applyServerErrors} from '../../../forms/applyServerErrors';
 import {createEmailSchema} from '../../../forms/schemas';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useSendCode} from '../useSendCode';
+import {EmailField} from './EmailField';
 import {StepHeading} from './StepHeading';
 
 const schema = object({email: createEmailSchema()});
@@ -34,17 +34,10 @@ export function EmailStep({defaultEmail, onCodeSent}: Props) {
   return (
     <>
       <StepHeading title={t('email.title')} description={t('email.description')} />
-      <FormTextField
+      <EmailField
         control={form.control}
-        name="email"
-        label={t('email.label')}
-        placeholder={t('email.placeholder')}
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         autoFocus
-        enterKeyHint="send"
         submitBehavior="submit"
         onSubmitEditing={isSending ? undefined : () => submitEmail()}
       />

@@ -5,9 +5,8 @@ import {Banner} from '../../../components/Banner';
 import {EmptyState} from '../../../components/EmptyState';
 import {FormScreen} from '../../../components/FormScreen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
-import {useConfirm} from '../../../components/useConfirm';
 import {useToast} from '../../../components/useToast';
-import {useEnsureOnline} from '../../../hooks/useEnsureOnline';
+import {useConfirmWrite} from '../../../hooks/useConfirmWrite';
 import {useGuardedAction} from '../../../hooks/useGuardedAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {mdiInformationOutline} from '../../../theme/icons.generated';
@@ -16,10 +15,9 @@ import {usePublishEventsMutation} from '../importApi';
 export function ImportResult({items}: {items: ImportItem[]}) {
   const {t} = useTranslation(['calendar', 'navigation']);
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmWrite = useConfirmWrite();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const ensureOnline = useEnsureOnline();
   const runGuardedAction = useGuardedAction();
   const [publishEvents, {isLoading}] = usePublishEventsMutation();
   const count = items.length;
@@ -30,12 +28,11 @@ export function ImportResult({items}: {items: ImportItem[]}) {
 
   async function publishDrafts() {
     const eventIds = items.flatMap(({eventId}) => eventId ?? []);
-    const question = {
+    const isConfirmed = await confirmWrite({
       title: t('publish.title', {count}),
       message: t('publish.message'),
       confirmLabel: t('publish.confirm'),
-    };
-    const isConfirmed = ensureOnline() && (await confirm(question));
+    });
     if (isConfirmed && (await runGuardedAction(() => publishEvents({eventIds}).unwrap()))) {
       showToast({message: t('publish.success', {count})});
       openOrganizerArea('upcoming');

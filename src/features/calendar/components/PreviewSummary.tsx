@@ -4,6 +4,7 @@ import type {CalendarImport} from '../../../api/schema';
 import {EmptyState} from '../../../components/EmptyState';
 import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme/tokens';
+import {joinFacts} from '../../../utils/text';
 import {countOccurrences} from '../previewRows';
 import type {ImportValues} from '../useImportForm';
 
@@ -27,7 +28,7 @@ export function PreviewSummary({preview: {items, skippedEntries}, values}: Props
         {t('preview.eventCount', {count: items.length})}
         {occurrenceCount > items.length && ` · ${t('preview.dateCount', {count: occurrenceCount})}`}
       </Text>
-      <Text variant="secondary">{facts.join(' · ')}</Text>
+      <Text variant="secondary">{joinFacts(facts)}</Text>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import {Banner} from '../../../components/Banner';
 import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
 import {mdiBellOffOutline, mdiBellRingOutline} from '../../../theme/icons.generated';
 import {radius} from '../../../theme/tokens';
+import {joinFacts} from '../../../utils/text';
 import {useGetAudienceQuery} from '../api';
 
 export function AudienceSummary({eventId, scope}: {eventId: string; scope: SeriesScope}) {
@@ -38,7 +39,7 @@ export function AudienceSummary({eventId, scope}: {eventId: string; scope: Serie
     <Banner
       icon={mdiBellRingOutline}
       title={t('audience.recipients', {count: audience.recipientCount})}
-      message={counts.filter(Boolean).join(' · ')}
+      message={joinFacts(counts)}
     />
   );
 }

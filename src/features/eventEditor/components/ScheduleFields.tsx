@@ -3,12 +3,12 @@ import {useController, useFormContext, type UseControllerReturn} from 'react-hoo
 import {useTranslation} from 'react-i18next';
 import {FormField} from '../../../components/FormField';
 import {useServices} from '../../../services/ServicesProvider';
+import {MINUTES_PER_DAY} from '../../../utils/wallClock';
 import type {EventValues} from '../form/eventValues';
 import {
   getDurationMinutes,
   getEndAtTime,
   isCompleteTime,
-  MINUTES_PER_DAY,
   moveWithStart,
   splitTime,
 } from '../form/schedule';

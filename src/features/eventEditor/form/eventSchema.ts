@@ -9,12 +9,12 @@ import {
 } from '../../../forms/schemas';
 import {getLanguage, i18n} from '../../../i18n';
 import {getFormatters} from '../../../i18n/formatters';
-import {getLocalDate} from '../../../utils/wallClock';
+import {getLocalDate, MINUTES_PER_DAY} from '../../../utils/wallClock';
 import {stylesSchema} from '../../catalog/stylesSchema';
 import {locationSchemaFields} from '../../venue/locationValues';
 import type {EventValues} from './eventValues';
 import {isGeneratedRule, previewSeries, type RecurrenceValues} from './recurrence';
-import {getDurationMinutes, isCompleteTime, MINUTES_PER_DAY} from './schedule';
+import {getDurationMinutes, isCompleteTime} from './schedule';
 
 const MAX_TEACHER_COUNT = 100;
 const MAX_DURATION_MINUTES = 31 * MINUTES_PER_DAY;

@@ -1,7 +1,7 @@
 import type {LocalDate, RecurrenceRule} from '../../../api/schema';
 import {addLocalDays, getLocalDate, toUtcDate} from '../../../utils/wallClock';
 
-export const MAX_OCCURRENCE_COUNT = 52;
+const MAX_OCCURRENCE_COUNT = 52;
 const DAYS_PER_WEEK = 7;
 
 export type RecurrenceValues = {

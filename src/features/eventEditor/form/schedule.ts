@@ -6,8 +6,6 @@ import {
   getTimeOfDay,
 } from '../../../utils/wallClock';
 
-export const MINUTES_PER_DAY = 24 * 60;
-
 // The server accepts the years 2000 to 2199.
 const COMPLETE_TIME_PATTERN = /^2[01]\d\d-\d\d-\d\dT\d\d:\d\d$/;
 

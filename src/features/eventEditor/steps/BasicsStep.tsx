@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {EventDetail} from '../../../api/schema';
-import {FormTextField} from '../../../components/FormTextField';
+import {FormTextField} from '../../../forms/FormTextField';
 import {WebsiteField} from '../../../forms/WebsiteField';
 import type {PhotoUpload} from '../../photos/usePhotoUpload';
 import {CategoryFields} from '../components/CategoryFields';

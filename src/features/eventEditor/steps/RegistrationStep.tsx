@@ -1,9 +1,9 @@
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FormField} from '../../../components/FormField';
-import {FormTextField} from '../../../components/FormTextField';
 import {ListGroup} from '../../../components/ListGroup';
 import {SwitchRow} from '../../../components/SwitchRow';
+import {FormTextField} from '../../../forms/FormTextField';
 import {mdiScaleBalance, mdiTicketConfirmationOutline} from '../../../theme/icons.generated';
 import {FieldRow} from '../components/FieldRow';
 import {FormDateField} from '../components/FormDateField';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {FormTextField} from '../../../components/FormTextField';
+import {FormTextField} from '../../../forms/FormTextField';
 import {LocationFields} from '../../venue/LocationFields';
 
 export function WhereStep() {

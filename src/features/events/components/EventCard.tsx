@@ -8,6 +8,7 @@ import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {useFormatters, type Formatters} from '../../../i18n/formatters';
 import {sizes, spacing} from '../../../theme/tokens';
+import {joinFacts} from '../../../utils/text';
 import {countLocalDays, getToday, isMultiDayEvent} from '../../../utils/wallClock';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
 import {FollowStar} from '../../follows/FollowStar';
@@ -75,7 +76,7 @@ export const EventCard = memo(function EventCardView({event, showsDate, badge, i
               {event.venue}
             </Text>
             <Text variant="secondary" numberOfLines={1} style={styles.city}>
-              {`\u00a0· ${[event.city, distance].filter(Boolean).join(' · ')}`}
+              {`\u00a0· ${joinFacts([event.city, distance])}`}
             </Text>
           </View>
           <View style={styles.footer}>

@@ -10,6 +10,7 @@ import {
   mdiMapMarkerOutline,
   mdiTagOutline,
 } from '../../../theme/icons.generated';
+import {joinFacts} from '../../../utils/text';
 import {isAllDayEvent, isMultiDayEvent} from '../../../utils/wallClock';
 import {useIsPriceBesideAction} from '../pricePlacement';
 import {useEventLinks} from '../useEventLinks';
@@ -36,7 +37,7 @@ export function EventFacts({event, detail}: {event: EventCard; detail?: EventDet
         subtitle: formatters.formatTimeRange(startAt, endAt),
       };
   const distance = distanceKm >= MIN_SHOWN_DISTANCE_KM && formatters.formatDistance(distanceKm);
-  const cityLine = [event.city, distance].filter(Boolean).join(' · ');
+  const cityLine = joinFacts([event.city, distance]);
 
   return (
     <ListGroup>

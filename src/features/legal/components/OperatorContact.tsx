@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components/Banner';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
+import {RetryBanner} from '../../../components/RetryBanner';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
 import {useExternalLinks} from '../../../hooks/useExternalLinks';
-import {mdiAlertCircleOutline, mdiEmailOutline} from '../../../theme/icons.generated';
+import {mdiEmailOutline} from '../../../theme/icons.generated';
 import {radius} from '../../../theme/tokens';
 import {useGetOperatorQuery} from '../api';
 
@@ -21,7 +21,7 @@ export function OperatorContact() {
 }
 
 function OperatorRow() {
-  const {t} = useTranslation(['legal', 'common']);
+  const {t} = useTranslation('legal');
   const {openUrl} = useExternalLinks();
   const {data: operator, isError, refetch} = useGetOperatorQuery();
 
@@ -40,14 +40,7 @@ function OperatorRow() {
     );
   }
   if (isError) {
-    return (
-      <Banner
-        tone="warning"
-        icon={mdiAlertCircleOutline}
-        message={t('operator.failed')}
-        action={{label: t('common:retry'), onPress: refetch}}
-      />
-    );
+    return <RetryBanner message={t('operator.failed')} onRetry={refetch} />;
   }
   return (
     <SkeletonGroup>

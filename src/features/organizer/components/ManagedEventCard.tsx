@@ -10,6 +10,7 @@ import {Touchable} from '../../../components/Touchable';
 import {mdiChevronDown, mdiChevronUp} from '../../../theme/icons.generated';
 import {radius, sizes, spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
+import {joinFacts} from '../../../utils/text';
 import {EventThumbnail} from '../../events/components/EventThumbnail';
 import {useManagedEvent} from '../useManagedEvent';
 import {FillStatus, STATUS_COLUMN_WIDTH} from './FillStatus';
@@ -62,7 +63,7 @@ export const ManagedEventCard = memo(function ManagedEventCardView({
                 {event.title}
               </Text>
               <Text variant="secondary" numberOfLines={2}>
-                {subtitle.filter(Boolean).join(' · ')}
+                {joinFacts(subtitle)}
               </Text>
             </View>
             {isDesktop && seriesBadge}

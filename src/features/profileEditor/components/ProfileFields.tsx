@@ -1,14 +1,15 @@
 import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {ProfileKind, TeacherRole} from '../../../api/schema';
+import type {ProfileKind} from '../../../api/schema';
 import {Avatar} from '../../../components/Avatar';
-import {FormTextField} from '../../../components/FormTextField';
 import {IconTile} from '../../../components/IconTile';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {ChoiceField} from '../../../forms/ChoiceField';
+import {FormTextField} from '../../../forms/FormTextField';
 import {WebsiteField} from '../../../forms/WebsiteField';
 import {mdiImageOutline} from '../../../theme/icons.generated';
 import {StylesField} from '../../catalog/StylesField';
+import {TEACHER_ROLES} from '../../catalog/teacherRoles';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
 import {PhotoField} from '../../photos/PhotoField';
 import type {PhotoUpload} from '../../photos/usePhotoUpload';
@@ -16,7 +17,6 @@ import {LocationFields} from '../../venue/LocationFields';
 import type {ProfileValues} from '../profileForm';
 
 const PHOTO_SIZE = 72;
-const TEACHER_ROLES: TeacherRole[] = ['teacher', 'artist', 'DJ', 'musician'];
 
 interface Props {
   kind: ProfileKind;

@@ -7,6 +7,7 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useFormatters} from '../../../i18n/formatters';
 import {radius, spacing} from '../../../theme/tokens';
+import {joinFacts} from '../../../utils/text';
 import {ProfileAvatar} from '../../catalog/ProfileAvatar';
 import {useProfileLink} from '../../catalog/useProfileLink';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
@@ -38,7 +39,7 @@ export const ProfileCard = memo(function ProfileCardView({profile, trailing}: Pr
             {profile.name}
           </Text>
           <Text variant="secondary" numberOfLines={2}>
-            {[roleLabel, profile.city, distance].filter(Boolean).join(' · ')}
+            {joinFacts([roleLabel, profile.city, distance])}
           </Text>
           <Text variant="secondary" tone="default" numberOfLines={1}>
             {formatStyleNames(profile.styles)}

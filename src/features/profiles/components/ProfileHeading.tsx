@@ -6,6 +6,7 @@ import {Text} from '../../../components/Text';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {radius, spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
+import {joinFacts} from '../../../utils/text';
 import {ProfileAvatar} from '../../catalog/ProfileAvatar';
 import {useProfileLink} from '../../catalog/useProfileLink';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
@@ -23,10 +24,11 @@ function ProfileSummary({profile, detail}: Props) {
   const isDesktop = useIsDesktop();
   const {getStyleName} = useStyleCatalog();
   const {roleLabel} = useProfileLink(profile);
+  const followerCount = detail?.followerCount ?? 0;
   const facts = [
     profile.kind === 'school' ? t('danceSchool') : roleLabel,
     profile.city,
-    detail?.followerCount && t('followers', {count: detail.followerCount}),
+    followerCount > 0 && t('followers', {count: followerCount}),
   ];
 
   return (
@@ -38,7 +40,7 @@ function ProfileSummary({profile, detail}: Props) {
       >
         {profile.name}
       </Text>
-      <Text tone="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+      <Text tone="secondary">{joinFacts(facts)}</Text>
       <View style={styles.badges}>
         {profile.styles.map(slug => (
           <Badge key={slug} tone="accent" label={getStyleName(slug)} />

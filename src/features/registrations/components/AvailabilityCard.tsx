@@ -4,12 +4,13 @@ import type {EventDetail} from '../../../api/schema';
 import {Badge} from '../../../components/Badge';
 import {Banner} from '../../../components/Banner';
 import {Card} from '../../../components/Card';
-import {Meter, type MeterSegment} from '../../../components/Meter';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/formatters';
 import {mdiInformationOutline} from '../../../theme/icons.generated';
 import {spacing} from '../../../theme/tokens';
+import {joinFacts} from '../../../utils/text';
 import {acceptsRegistrations} from '../registrationState';
+import {OccupancyMeter} from './OccupancyMeter';
 
 const STATE_TONES = {
   not_yet_open: 'accent',
@@ -22,36 +23,22 @@ interface Props {
   event: EventDetail;
 }
 
-export function getMeterSegments({roleRequired, counts}: EventDetail): MeterSegment[] {
-  const {confirmedCount, leaderCount, followerCount} = counts;
-  if (!roleRequired) {
-    return [{value: confirmedCount}];
-  }
-  return [
-    {value: leaderCount},
-    {value: followerCount, color: 'success'},
-    {value: confirmedCount - leaderCount - followerCount, color: 'textSecondary'},
-  ];
-}
-
 function Occupancy({event}: Props) {
   const {t} = useTranslation('registrations');
   const {capacity, counts, roleRequired} = event;
-  const countLabels = [
+  const countSummary = joinFacts([
     roleRequired && t('leaderCount', {count: counts.leaderCount}),
     roleRequired && t('followerCount', {count: counts.followerCount}),
     counts.waitlistCount > 0 && t('waitlistCount', {count: counts.waitlistCount}),
-  ].filter(Boolean);
-  const countsText = countLabels.length > 0 && (
-    <Text variant="secondary">{countLabels.join(' · ')}</Text>
-  );
+  ]);
+  const countsText = countSummary !== '' && <Text variant="secondary">{countSummary}</Text>;
 
   if (capacity === undefined) {
     return countsText;
   }
   return (
     <>
-      <Meter label={t('takenPlaces')} segments={getMeterSegments(event)} max={capacity} />
+      <OccupancyMeter event={event} />
       <View style={styles.row}>
         {countsText || <Text variant="secondary">{t('takenPlaces')}</Text>}
         <Text variant="secondary">

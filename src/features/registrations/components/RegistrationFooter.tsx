@@ -1,6 +1,6 @@
 import {useController, useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {hasErrorCode} from '../../../api/apiError';
+import {isConnectionError} from '../../../api/apiError';
 import {getErrorMessage} from '../../../api/errorMessages';
 import type {EventDetail} from '../../../api/schema';
 import {Banner} from '../../../components/Banner';
@@ -45,7 +45,7 @@ export function RegistrationFooter({event, control, submitError, onSubmit}: Prop
         error={fieldState.error?.message}
       />
       <Button
-        label={hasErrorCode(submitError, 'timeout', 'network') ? t('common:retry') : submitLabel}
+        label={isConnectionError(submitError) ? t('common:retry') : submitLabel}
         isLoading={formState.isSubmitting}
         isDisabled={isClosed}
         isDimmed={!isOnline}

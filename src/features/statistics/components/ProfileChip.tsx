@@ -7,7 +7,7 @@ import {ListRow} from '../../../components/ListRow';
 import {ModalSheet} from '../../../components/ModalSheet';
 import {mdiAccountGroupOutline, mdiCheck, mdiChevronDown} from '../../../theme/icons.generated';
 import {ProfileAvatar} from '../../catalog/ProfileAvatar';
-import {useListManagedProfilesQuery} from '../../organizer/api';
+import {useHosts} from '../../organizer/useHosts';
 
 interface Props {
   profileId?: string;
@@ -18,8 +18,7 @@ interface Props {
 export function ProfileChip({profileId, onChange}: Props) {
   const {t} = useTranslation(['statistics', 'common']);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {data: managedProfiles = []} = useListManagedProfilesQuery();
-  const profiles = managedProfiles.filter(({canEdit}) => canEdit).map(({profile}) => profile);
+  const {hosts: profiles} = useHosts();
   const selectedName = profiles.find(({id}) => id === profileId)?.name ?? t('profile.unknown');
   if (profiles.length < 2 && !profileId) {
     return null;

@@ -10,7 +10,6 @@ import type {MemberRole, ProfileCard} from '../../../api/schema';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {FormField} from '../../../components/FormField';
-import {FormTextField} from '../../../components/FormTextField';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
 import {useToast} from '../../../components/useToast';
@@ -20,6 +19,7 @@ import {useGuardedAction} from '../../../hooks/useGuardedAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {mdiAccountPlusOutline, mdiCheck} from '../../../theme/icons.generated';
 import {spacing} from '../../../theme/tokens';
+import {EmailField} from '../../auth/components/EmailField';
 import {ProfileAvatar} from '../../catalog/ProfileAvatar';
 import {useInviteMemberMutation} from '../api';
 
@@ -27,7 +27,7 @@ const ROLES: MemberRole[] = ['teacher', 'admin'];
 const schema = object({email: createEmailSchema()});
 
 export function InviteForm({school}: {school: ProfileCard}) {
-  const {t} = useTranslation(['team', 'common', 'auth', 'errors']);
+  const {t} = useTranslation(['team', 'common', 'errors']);
   const isOnline = useIsOnline();
   const showToast = useToast();
   const runGuardedAction = useGuardedAction();
@@ -67,16 +67,9 @@ export function InviteForm({school}: {school: ProfileCard}) {
           <Text variant="secondary">{t('invite.subtitle')}</Text>
         </View>
       </View>
-      <FormTextField
+      <EmailField
         control={form.control}
-        name="email"
-        label={t('auth:email.label')}
-        placeholder={t('auth:email.placeholder')}
-        inputMode="email"
         autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
         onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
       />
       <FormField label={t('invite.role')} hint={t(`roleDescription.${role}`)}>

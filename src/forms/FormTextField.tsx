@@ -1,5 +1,5 @@
 import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
-import {TextField, type TextFieldProps} from './TextField';
+import {TextField, type TextFieldProps} from '../components/TextField';
 
 interface Props<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,

@@ -62,11 +62,6 @@ func Conflict(code api.ErrorCode, format string, args ...any) *Error {
 	return New(http.StatusConflict, code, format, args...)
 }
 
-// IDConflict returns the 409 for a client-generated id that another request has used.
-func IDConflict(id string) *Error {
-	return Conflict(api.ErrorCodeIDConflict, "id %q is already in use", id)
-}
-
 // PayloadTooLarge returns a 413 that names the limit.
 func PayloadTooLarge(limitBytes int64) *Error {
 	limitMegabytes := int(limitBytes >> 20)

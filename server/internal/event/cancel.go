@@ -18,7 +18,7 @@ func (h *Handler) CancelEvent(ctx context.Context, request api.CancelEventReques
 		if opened.Status == api.EventStatusDraft {
 			return newStatusError(opened, "cancel")
 		}
-		eventCount, err := h.Events.CancelEvents(ctx, tx, listIDs(occurrences))
+		eventCount, err := h.Events.cancelEvents(ctx, tx, listIDs(occurrences))
 		if err == nil && eventCount == 0 && opened.Status == api.EventStatusPublished {
 			return newEndedError(opened, "cancel")
 		}
@@ -27,9 +27,9 @@ func (h *Handler) CancelEvent(ctx context.Context, request api.CancelEventReques
 	return api.CancelEvent200JSONResponse(detail), err
 }
 
-// CancelEvents cancels, with notice, those of the events that are published and have not ended,
+// cancelEvents cancels, with notice, those of the events that are published and have not ended,
 // and returns their number. The caller checks permission.
-func (s *Service) CancelEvents(ctx context.Context, tx *database.Tx, eventIDs []string) (eventCount int, err error) {
+func (s *Service) cancelEvents(ctx context.Context, tx *database.Tx, eventIDs []string) (eventCount int, err error) {
 	var cancelledIDs []string
 	err = tx.Select(ctx, &cancelledIDs, `
 		UPDATE events SET status = 'cancelled', is_listed = 0, version = version + 1, updated_at = ?
@@ -38,9 +38,7 @@ func (s *Service) CancelEvents(ctx context.Context, tx *database.Tx, eventIDs []
 	if err != nil {
 		return 0, fmt.Errorf("cancel events: %w", err)
 	}
-	for _, eventID := range cancelledIDs {
-		s.Hub.PublishEventUpdate(tx, eventID)
-	}
+	s.Hub.PublishEventUpdate(tx, cancelledIDs...)
 	// The recipients are selected by their active registrations, so the notice comes first.
 	if err := s.Notifier.NotifyEventsCancelled(ctx, tx, cancelledIDs); err != nil {
 		return 0, err

@@ -6,9 +6,9 @@ import (
 	"time"
 
 	"korak/server/api"
+	"korak/server/internal/clientid"
 	"korak/server/internal/database"
 	"korak/server/internal/localtime"
-	"korak/server/internal/validation"
 )
 
 // Occurrence is the start and end instants of one event.
@@ -30,7 +30,7 @@ func (s *Service) CreateDrafts(ctx context.Context, tx *database.Tx, input api.E
 	}
 	input.StartAt = localtime.FormatWallClock(occurrences[0].StartAt.In(zone))
 	input.EndAt = localtime.FormatWallClock(occurrences[0].EndAt.In(zone))
-	draft, first, err := prepareDraft(ctx, tx, validation.ResolveID(input.ID), input)
+	draft, first, err := prepareDraft(ctx, tx, clientid.Resolve(input.ID), input)
 	if err != nil {
 		return nil, err
 	}

@@ -18,7 +18,7 @@ func (s *Service) DetachProfile(ctx context.Context, tx *database.Tx, profileID 
 	if err := tx.Select(ctx, &hostedEventIDs, `SELECT id FROM events WHERE `+isHostedByProfile, profileArg); err != nil {
 		return fmt.Errorf("list events of profile %s: %w", profileID, err)
 	}
-	if _, err := s.CancelEvents(ctx, tx, hostedEventIDs); err != nil {
+	if _, err := s.cancelEvents(ctx, tx, hostedEventIDs); err != nil {
 		return err
 	}
 	if err := deleteDrafts(ctx, tx, hostedEventIDs); err != nil {
@@ -58,8 +58,6 @@ func (s *Service) unlistTeachers(ctx context.Context, tx *database.Tx, condition
 	if err != nil {
 		return err
 	}
-	for _, event := range events {
-		s.Hub.PublishEventUpdate(tx, event.ID)
-	}
+	s.Hub.PublishEventUpdate(tx, eventIDs...)
 	return saveSearchTexts(ctx, tx, events)
 }

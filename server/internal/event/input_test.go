@@ -50,6 +50,16 @@ func TestLimits(t *testing.T) {
 	}
 }
 
+func TestRoleImbalanceIsBetween1And50(t *testing.T) {
+	t.Parallel()
+	organizer := apitest.NewServer(t).NewUser()
+
+	organizer.SendDraft(apitest.WithRoleBalance(0)).RequireFieldError("maxRoleImbalance", api.FieldErrorCodeTooSmall)
+	organizer.SendDraft(apitest.WithRoleBalance(1)).RequireSuccess()
+	organizer.SendDraft(apitest.WithRoleBalance(50)).RequireSuccess()
+	organizer.SendDraft(apitest.WithRoleBalance(51)).RequireFieldError("maxRoleImbalance", api.FieldErrorCodeTooLarge)
+}
+
 func sendField(organizer *apitest.Client, field string, value any) *apitest.Response {
 	input := apitest.BuildEventInput(apitest.WithSchool(organizer.CreateSchool().ID))
 	return organizer.Post("/events", organizer.Server.OverrideField(input, field, value))

@@ -5,6 +5,7 @@ import (
 
 	"korak/server/api"
 	"korak/server/internal/apperror"
+	"korak/server/internal/clientid"
 	"korak/server/internal/database"
 	"korak/server/internal/notification"
 	"korak/server/internal/validation"
@@ -40,7 +41,7 @@ func (h *Handler) SendMessage(ctx context.Context, request api.SendMessageReques
 		if !event.IsPublic {
 			return 0, apperror.Forbidden("event %q is hidden by the operator and cannot send messages", event.ID)
 		}
-		return h.Events.Notifier.SendOrganizerMessage(ctx, tx, event.ID, validation.ResolveID(request.Body.ID), body)
+		return h.Events.Notifier.SendOrganizerMessage(ctx, tx, event.ID, clientid.Resolve(request.Body.ID), body)
 	})
 	return api.SendMessage201JSONResponse{RecipientCount: recipientCount}, err
 }

@@ -49,9 +49,7 @@ func (s *Service) publishDrafts(ctx context.Context, tx *database.Tx, eventIDs [
 	if err := UpdateListings(ctx, tx, draftIDs); err != nil {
 		return 0, err
 	}
-	for _, eventID := range draftIDs {
-		s.Hub.PublishEventUpdate(tx, eventID)
-	}
+	s.Hub.PublishEventUpdate(tx, draftIDs...)
 	return len(drafts), s.announcePublication(ctx, tx, drafts)
 }
 

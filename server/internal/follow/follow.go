@@ -12,28 +12,16 @@ import (
 // CreateFollow follows an event or profile that the caller can view. Repeating it changes nothing.
 func (h *Handler) CreateFollow(ctx context.Context, request api.CreateFollowRequestObject) (api.CreateFollowResponseObject, error) {
 	target := request.Body
+	statement := `INSERT INTO profile_follows (profile_id, user_id, created_at) VALUES (?, ?, ?) ON CONFLICT DO NOTHING`
+	if target.TargetType == api.TargetTypeEvent {
+		statement = `INSERT INTO event_follows (event_id, user_id, created_at) VALUES (?, ?, ?) ON CONFLICT DO NOTHING`
+	}
 	return api.CreateFollow204Response{}, h.DB.Write(ctx, func(tx *database.Tx) error {
-		if target.TargetType == api.TargetTypeEvent {
-			return followEvent(ctx, tx, target.TargetID)
+		if err := permission.RequireVisibleTarget(ctx, tx, target.TargetType, target.TargetID); err != nil {
+			return err
 		}
-		return followProfile(ctx, tx, api.ProfileKind(target.TargetType), target.TargetID)
+		return tx.Exec(ctx, statement, target.TargetID, auth.GetUserID(ctx), tx.Now())
 	})
-}
-
-func followEvent(ctx context.Context, tx *database.Tx, eventID string) error {
-	if _, err := permission.RequireVisibleEvent(ctx, tx, eventID); err != nil {
-		return err
-	}
-	return tx.Exec(ctx, `INSERT INTO event_follows (event_id, user_id, created_at) VALUES (?, ?, ?) ON CONFLICT DO NOTHING`,
-		eventID, auth.GetUserID(ctx), tx.Now())
-}
-
-func followProfile(ctx context.Context, tx *database.Tx, kind api.ProfileKind, profileID string) error {
-	if _, err := permission.RequireVisibleProfile(ctx, tx, kind, profileID); err != nil {
-		return err
-	}
-	return tx.Exec(ctx, `INSERT INTO profile_follows (profile_id, user_id, created_at) VALUES (?, ?, ?) ON CONFLICT DO NOTHING`,
-		profileID, auth.GetUserID(ctx), tx.Now())
 }
 
 // DeleteFollow unfollows. It also succeeds for a target that is not followed or no longer exists.

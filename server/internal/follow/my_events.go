@@ -19,17 +19,17 @@ const registeredEventIDs = `
 	FROM (SELECT event_id, status, max(sequence) FROM registrations WHERE user_id = :user_id GROUP BY event_id)
 	WHERE status <> 'cancelled_by_user'`
 
-// MyEventIDs selects the events that :user_id follows or has registered for, those that an
+// myEventIDs selects the events that :user_id follows or has registered for, those that an
 // organizer cancelled included. It ends in a WHERE clause over events, which a caller may extend.
-const MyEventIDs = `
+const myEventIDs = `
 	SELECT events.id
 	FROM (SELECT event_id FROM event_follows WHERE user_id = :user_id UNION ` + registeredEventIDs + `) AS chosen
 	CROSS JOIN events ON events.id = chosen.event_id
 	WHERE ` + permission.IsPublicEvent + ` AND ` + card.IsUnblockedEvent
 
 var queriesByPeriod = map[api.MyEventsPeriod]string{
-	api.MyEventsPeriodUpcoming: MyEventIDs + ` AND end_at > :now ORDER BY start_at, events.id`,
-	api.MyEventsPeriodPast:     MyEventIDs + ` AND end_at <= :now ORDER BY start_at DESC, events.id`,
+	api.MyEventsPeriodUpcoming: myEventIDs + ` AND end_at > :now ORDER BY start_at, events.id`,
+	api.MyEventsPeriodPast:     myEventIDs + ` AND end_at <= :now ORDER BY start_at DESC, events.id`,
 }
 
 // ListMyEvents lists the caller's upcoming events earliest first, or past events latest first.

@@ -12,8 +12,8 @@ import (
 
 // The SQL fragments take the named parameter :user_id; see BindUserID.
 const (
-	// ManagesHost is true for a row of events whose host :user_id manages.
-	ManagesHost = `(
+	// managesHost is true for a row of events whose host :user_id manages.
+	managesHost = `(
 		EXISTS (` + administeredSchoolIDs + ` AND school_id = events.school_id)
 		OR EXISTS (` + ownedTeacherIDs + ` AND id = events.host_teacher_id))`
 
@@ -21,7 +21,7 @@ const (
 	// per-row form of EditableEventIDs.
 	CanEditEvent = `(
 		events.created_by IS :user_id
-		OR ` + ManagesHost + `
+		OR ` + managesHost + `
 		OR EXISTS (SELECT 1 FROM event_teachers WHERE event_id = events.id AND teacher_id IN (` + ownedTeacherIDs + `)))`
 
 	// EditableEventIDs selects every event that :user_id can edit. A host teacher is always listed.
@@ -35,7 +35,7 @@ const (
 
 	// EventAccessColumns selects an EventAccess from a row of events. It also takes :now.
 	EventAccessColumns = IsPublicEvent + ` AS is_public, ` + CanEditEvent + ` AS can_edit, ` +
-		ManagesHost + ` AS can_manage_host, events.end_at <= :now AS has_ended`
+		managesHost + ` AS can_manage_host, events.end_at <= :now AS has_ended`
 )
 
 // EventAccess is what the caller may do with one event.
@@ -68,15 +68,6 @@ func RequireVisibleEvent(ctx context.Context, querier database.Querier, eventID 
 		return EventAccess{}, apperror.NotFound("event", eventID)
 	}
 	return access, nil
-}
-
-// RequireEventEditor is RequireVisibleEvent with a 403 for a caller who cannot edit the event.
-func RequireEventEditor(ctx context.Context, querier database.Querier, eventID string) (EventAccess, error) {
-	access, err := RequireVisibleEvent(ctx, querier, eventID)
-	if err == nil && !access.CanEdit {
-		return EventAccess{}, apperror.Forbidden("the caller cannot edit event %q", eventID)
-	}
-	return access, err
 }
 
 // RequireAttendeeAccess returns a 403 unless the caller may see and manage the event's attendees.

@@ -71,16 +71,20 @@ func (h *Hub) Send(ctx context.Context, tokens []string, payload api.PushPayload
 	return nil
 }
 
-// PublishEventUpdate tells the sockets that watch the event to refetch it, once tx commits.
-func (h *Hub) PublishEventUpdate(tx *database.Tx, eventID string) {
-	tx.AfterCommit(func() {
-		h.mutex.Lock()
-		defer h.mutex.Unlock()
-		if _, isPending := h.pendingEventIDs[eventID]; !isPending {
-			h.pendingEventIDs[eventID] = struct{}{}
-			time.AfterFunc(coalescingInterval, func() { h.flushEventUpdate(eventID) })
-		}
-	})
+// PublishEventUpdate tells the sockets that watch each event to refetch it, once tx commits.
+func (h *Hub) PublishEventUpdate(tx *database.Tx, eventIDs ...string) {
+	for _, eventID := range eventIDs {
+		tx.AfterCommit(func() { h.scheduleEventUpdate(eventID) })
+	}
+}
+
+func (h *Hub) scheduleEventUpdate(eventID string) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	if _, isPending := h.pendingEventIDs[eventID]; !isPending {
+		h.pendingEventIDs[eventID] = struct{}{}
+		time.AfterFunc(coalescingInterval, func() { h.flushEventUpdate(eventID) })
+	}
 }
 
 func (h *Hub) flushEventUpdate(eventID string) {

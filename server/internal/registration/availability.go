@@ -48,14 +48,6 @@ func (a Availability) GetState(now time.Time) api.RegistrationState {
 	}
 }
 
-// GetRemainingCapacity returns the number of free places, or nil for an unlimited event.
-func (a Availability) GetRemainingCapacity() *int {
-	if a.Capacity == nil {
-		return nil
-	}
-	return new(*a.Capacity - a.ConfirmedCount)
-}
-
 // ListWaitlistedRoles returns the roles for which a new registration would be waitlisted. It is never nil.
 func (a Availability) ListWaitlistedRoles() []api.DanceRole {
 	return slices.DeleteFunc([]api.DanceRole{api.DanceRoleLeader, api.DanceRoleFollower, api.DanceRoleNone}, a.canConfirm)

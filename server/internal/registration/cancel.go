@@ -83,6 +83,6 @@ func (s *Service) cancelRegistrations(ctx context.Context, tx *database.Tx, regi
 	if err != nil {
 		return fmt.Errorf("cancel registrations: %w", err)
 	}
-	s.publishEventUpdates(tx, eventIDs)
+	s.Hub.PublishEventUpdate(tx, eventIDs...)
 	return s.PromoteWaitlisted(ctx, tx, eventIDs)
 }

@@ -70,6 +70,6 @@ func (s *Service) confirmRegistrations(ctx context.Context, tx *database.Tx, reg
 	if err != nil {
 		return fmt.Errorf("confirm registrations: %w", err)
 	}
-	s.publishEventUpdates(tx, eventIDs)
+	s.Hub.PublishEventUpdate(tx, eventIDs...)
 	return s.Notifier.NotifyPromoted(ctx, tx, registrationIDs)
 }

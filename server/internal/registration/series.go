@@ -7,8 +7,8 @@ import (
 
 	"korak/server/api"
 	"korak/server/internal/apperror"
+	"korak/server/internal/clientid"
 	"korak/server/internal/database"
-	"korak/server/internal/validation"
 )
 
 // CreateSeriesRegistrations registers the caller for an event and each following open occurrence.
@@ -18,7 +18,7 @@ func (h *Handler) CreateSeriesRegistrations(ctx context.Context, request api.Cre
 	if err != nil {
 		return nil, err
 	}
-	requestID := validation.ResolveID(request.Body.ID)
+	requestID := clientid.Resolve(request.Body.ID)
 	registrations, err := database.WriteResult(ctx, h.DB, func(tx *database.Tx) ([]api.Registration, error) {
 		return h.Registrations.registerForSeries(ctx, tx, request.ID, requestID, attendee)
 	})

@@ -27,7 +27,7 @@ func (s *Service) CancelEventRegistrations(ctx context.Context, tx *database.Tx,
 	if err != nil {
 		return fmt.Errorf("cancel registrations of events: %w", err)
 	}
-	s.publishEventUpdates(tx, eventIDs)
+	s.Hub.PublishEventUpdate(tx, eventIDs...)
 	return nil
 }
 
@@ -38,12 +38,6 @@ func (s *Service) ReleaseUserRegistrations(ctx context.Context, tx *database.Tx,
 	if err := tx.Select(ctx, &eventIDs, `DELETE FROM registrations WHERE user_id = ? RETURNING event_id`, userID); err != nil {
 		return fmt.Errorf("delete registrations of user %s: %w", userID, err)
 	}
-	s.publishEventUpdates(tx, eventIDs)
+	s.Hub.PublishEventUpdate(tx, eventIDs...)
 	return s.PromoteWaitlisted(ctx, tx, eventIDs)
-}
-
-func (s *Service) publishEventUpdates(tx *database.Tx, eventIDs []string) {
-	for _, eventID := range eventIDs {
-		s.Hub.PublishEventUpdate(tx, eventID)
-	}
 }

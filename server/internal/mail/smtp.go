@@ -10,7 +10,10 @@ import (
 	gomail "github.com/wneessen/go-mail"
 )
 
-const replyAuthenticationRequired = 530
+const (
+	minPermanentFailureReply    = 500
+	replyAuthenticationRequired = 530
+)
 
 // senderStatusPattern matches the RFC 3463 codes for a bad sender address and for relay policy.
 var senderStatusPattern = regexp.MustCompile(`^5\.(1\.[78]|7\.\d+)$`)
@@ -53,7 +56,8 @@ func (m SMTPMailer) Send(ctx context.Context, message Message) error {
 
 func isRecipientRejection(err error) bool {
 	sendError, isSendError := errors.AsType[*gomail.SendError](err)
-	if !isSendError || sendError.Reason != gomail.ErrSMTPRcptTo || sendError.IsTemp() {
+	// IsTemp is also false for a lost connection, which has no reply code.
+	if !isSendError || sendError.Reason != gomail.ErrSMTPRcptTo || sendError.ErrorCode() < minPermanentFailureReply {
 		return false
 	}
 	// Servers also wait for RCPT TO to refuse the sender, which only the operator can correct.

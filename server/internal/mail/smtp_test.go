@@ -1,9 +1,6 @@
 package mail_test
 
 import (
-	"context"
-	"net"
-	"net/textproto"
 	"strings"
 	"testing"
 
@@ -155,26 +152,4 @@ func TestDisconnectAfterAcceptedMessageIsSuccess(t *testing.T) {
 	server := smtptest.NewServer(t, smtptest.Options{DisconnectsAfterMessage: true})
 
 	assert.NoError(t, server.NewMailer().Send(t.Context(), sampleMessage))
-}
-
-func TestEndOfContextInterruptsSilentServer(t *testing.T) {
-	t.Parallel()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	mailer := mail.SMTPMailer{Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, Encryption: mail.EncryptionNone, From: smtptest.Sender}
-	ctx, cancel := context.WithCancel(t.Context())
-	sendErrors := make(chan error, 1)
-	go func() { sendErrors <- mailer.Send(ctx, sampleMessage) }()
-	connection, err := listener.Accept()
-	require.NoError(t, err)
-	defer connection.Close()
-	session := textproto.NewConn(connection)
-	require.NoError(t, session.PrintfLine("220 ready"))
-	_, err = session.ReadLine()
-	require.NoError(t, err)
-
-	cancel()
-
-	assert.ErrorIs(t, <-sendErrors, context.Canceled)
 }

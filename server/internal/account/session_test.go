@@ -78,6 +78,17 @@ func TestWrongCodeReportsRemainingAttempts(t *testing.T) {
 	assert.Equal(t, 4, *body.Details.RemainingAttempts)
 }
 
+func TestCodeWorksOnTheFifthAttempt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	code := server.RequestCode(email)
+	for range 4 {
+		server.SubmitCode(email, "wrong")
+	}
+
+	server.SubmitCode(email, code).RequireSuccess()
+}
+
 func TestCodeIsRefusedAfterFiveWrongAttempts(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

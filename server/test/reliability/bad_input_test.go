@@ -69,7 +69,8 @@ func TestBadValueIsNoServerError(t *testing.T) {
 			response := variant.sendAs(user)
 			// An earlier variant may have been accepted, and left a newer version, a duplicate or a used limit.
 			if response.Status == http.StatusConflict || response.Status == http.StatusTooManyRequests {
-				t.Run("on a new database", func(t *testing.T) { response = variant.sendAs(fixture.startServer(t)) })
+				user = fixture.startServer(t)
+				response = variant.sendAs(user)
 			}
 			assertNoServerError(t, response, description)
 		}

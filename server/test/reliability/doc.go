@@ -1,2 +1,2 @@
-// Package reliability tests the whole server against crashes, a full disk and malformed requests.
+// Package reliability tests the whole server against crashes, a full disk, retries and malformed requests.
 package reliability

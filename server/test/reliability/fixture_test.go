@@ -36,7 +36,8 @@ func newFixture(t *testing.T) *fixture {
 	f.user = team.Admin.Client
 	teacher, member, photoURL := f.user.CreateTeacher(), team.AddMember(api.MemberRoleAdmin), f.user.UploadPhoto()
 	event := f.user.PublishEvent(apitest.WithSchool(team.ID), apitest.WithTeachers(teacher.ID), apitest.WithWeeklyOccurrences(2))
-	draft := f.user.CreateDraft(apitest.WithSchool(team.ID))
+	draft := f.user.CreateDraft(apitest.WithSchool(team.ID), apitest.WithCover(photoURL))
+	member.FollowProfile(team.ID)
 	server.CreateTeam().SendInvitation(f.user.User.Email, api.MemberRoleTeacher).RequireSuccess()
 	subscription := apitest.DecodeBody[api.CalendarSubscription](f.user.Put("/me/calendar-subscription", nil))
 

@@ -51,6 +51,14 @@ func TestQueryViolationNamesTheLimit(t *testing.T) {
 	assert.Equal(t, 500, *response.RequireFieldError("page", api.FieldErrorCodeTooLarge).Limit)
 }
 
+func TestEmptyQueryParameterIsAbsent(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	event := server.PublishEvent()
+
+	assert.Equal(t, []string{event.ID}, server.NewGuest().SearchEventIDs("style=&lat=&lng=&startDate=&type=&page="))
+}
+
 func TestKeyInAnotherCaseDoesNotEscapeValidation(t *testing.T) {
 	t.Parallel()
 	response := apitest.NewServer(t).NewUser().Patch("/me", map[string]any{"Language": "de"})

@@ -9,9 +9,20 @@ import (
 	"korak/server/internal/database"
 )
 
-// maxGridCellCount covers a radius of about 500 km in Europe. A larger circle holds so many
-// of all events that reading them by start is faster than seeking each cell.
-const maxGridCellCount = 600
+const (
+	// maxGridCellCount covers a radius of about 500 km in Europe. A larger circle holds so many
+	// of all events that reading them by start is faster than seeking each cell.
+	maxGridCellCount = 600
+	// maxSortedMatchCount events are cheap to sort, while a scan in start order would read
+	// nearly every event before it filled a page with them.
+	maxSortedMatchCount = 300
+	// maxIndexedPrefixLength is the longest prefix that event_search indexes. For a longer one,
+	// FTS5 reads every match before it returns the first.
+	maxIndexedPrefixLength = 8
+)
+
+var textMatchesQuery = fmt.Sprintf(`
+	SELECT json_group_array(rowid) FROM (SELECT rowid FROM event_search WHERE event_search MATCH ? LIMIT %d)`, maxSortedMatchCount+1)
 
 // chooseEventIndex starts query from its most selective filter. SQLite cannot choose, because
 // it plans a prepared statement without the values. The choice never changes the result.
@@ -26,15 +37,13 @@ func chooseEventIndex(ctx context.Context, querier database.Querier, query *idQu
 	}
 
 	if words := filter.common.words; len(words) > 0 {
-		// Folded words hold only letters and digits, so none can end its quotes.
-		matchExpression := `"` + strings.Join(words, `"* "`) + `"*`
-		isRare, err := hasFewMatches(ctx, querier, matchExpression)
+		eventNumbers, err := findTextMatches(ctx, querier, words)
 		if err != nil {
 			return err
 		}
-		if isRare {
+		if len(eventNumbers) <= maxSortedMatchCount {
 			query.source = `events NOT INDEXED`
-			query.addCondition(`number IN (SELECT rowid FROM event_search WHERE event_search MATCH :match)`, sql.Named("match", matchExpression))
+			query.addCondition(`number IN (SELECT value FROM json_each(:numbers))`, sql.Named("numbers", database.BindList(eventNumbers)))
 			return nil
 		}
 	}
@@ -50,14 +59,17 @@ func chooseEventIndex(ctx context.Context, querier database.Querier, query *idQu
 	return nil
 }
 
-// hasFewMatches reports whether at most 300 events match. Sorting those is cheap, while a scan
-// in start order would read every event before it filled a page.
-func hasFewMatches(ctx context.Context, querier database.Querier, matchExpression string) (bool, error) {
-	var hasFew bool
-	err := querier.Get(ctx, &hasFew,
-		`SELECT (SELECT rowid FROM event_search WHERE event_search MATCH ? LIMIT 1 OFFSET 300) IS NULL`, matchExpression)
-	if err != nil {
-		return false, fmt.Errorf("count full-text matches: %w", err)
+// findTextMatches returns the numbers of the events that may contain every word. It stops
+// one past maxSortedMatchCount.
+func findTextMatches(ctx context.Context, querier database.Querier, words []string) ([]int, error) {
+	terms := make([]string, len(words))
+	for index, word := range words {
+		// Folded words hold only letters and digits, so none can end its quotes.
+		terms[index] = fmt.Sprintf(`"%.*s"*`, maxIndexedPrefixLength, word)
 	}
-	return hasFew, nil
+	var eventNumbers database.JSON[[]int]
+	if err := querier.Get(ctx, &eventNumbers, textMatchesQuery, strings.Join(terms, " ")); err != nil {
+		return nil, fmt.Errorf("find full-text matches: %w", err)
+	}
+	return eventNumbers.Data, nil
 }

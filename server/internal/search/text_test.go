@@ -70,3 +70,11 @@ func TestTextWithOver300MatchesListsAllOfThem(t *testing.T) {
 
 	assert.Len(t, guest.SearchEventIDs("q=milong&page=16"), 6*52-15*20)
 }
+
+func TestTextComparesWordsPastTheIndexedPrefix(t *testing.T) {
+	organizer, guest := startServer(t)
+	organizer.PublishEvent(apitest.WithTitle("Танцевальный"))
+	event := organizer.PublishEvent(apitest.WithTitle("Танцевальная"))
+
+	assert.Equal(t, []string{event.ID}, guest.SearchEventIDs("q="+url.QueryEscape("танцевальна")))
+}

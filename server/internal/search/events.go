@@ -73,7 +73,6 @@ func buildEventQuery(ctx context.Context, querier database.Querier, filter event
 		query.addCondition(`id IN (SELECT event_id FROM event_teachers WHERE teacher_id IN (SELECT value FROM json_each(:teacher_ids)))`,
 			sql.Named("teacher_ids", database.BindList(filter.teacherIDs)))
 	}
-	// The host is in no search index, so the first term spares guests a read of the table.
-	query.addCondition(`(:user_id = '' OR `+card.IsUnblockedEvent+`)`, permission.BindUserID(ctx))
+	query.addCondition(card.IsUnblockedEvent, permission.BindUserID(ctx))
 	return query, nil
 }

@@ -89,13 +89,13 @@ func (db *DB) Now() time.Time {
 // Get implements Querier.
 func (db *DB) Get(ctx context.Context, destination any, query string, args ...any) error {
 	return db.reader.useStatement(ctx, query, func(statement *sqlx.Stmt) error {
-		return statement.GetContext(ctx, destination, args...)
+		return statement.Get(destination, args...)
 	})
 }
 
 // Select implements Querier.
 func (db *DB) Select(ctx context.Context, destination any, query string, args ...any) error {
 	return db.reader.useStatement(ctx, query, func(statement *sqlx.Stmt) error {
-		return statement.SelectContext(ctx, destination, args...)
+		return statement.Select(destination, args...)
 	})
 }

@@ -1,6 +1,7 @@
 package database
 
 import (
+	"context"
 	"path/filepath"
 	"testing"
 	"time"
@@ -131,4 +132,14 @@ func TestBindListBindsEveryValue(t *testing.T) {
 	for _, values := range [][]string{nil, {"salsa"}, {`rock 'n' "roll"`, "1"}} {
 		assert.Equal(t, values, selectRows[string](t, db, `SELECT value FROM json_each(?)`, BindList(values)))
 	}
+}
+
+func TestCancelledContextStartsNoRead(t *testing.T) {
+	t.Parallel()
+	db := openDatabase(t)
+	cachedRows := selectRows[int](t, db, `SELECT 1`)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	assert.ErrorIs(t, db.Select(ctx, &cachedRows, `SELECT 1`), context.Canceled)
 }

@@ -33,7 +33,12 @@ func openPool(ctx context.Context, dataSourceName string, connectionCount int) (
 	return &pool{db: db, statements: map[string]*cachedStatement{}}, nil
 }
 
+// useStatement checks ctx between statements, and never interrupts one that has started.
+// Watching ctx during a query costs two goroutines, which is more than most queries take.
 func (p *pool) useStatement(ctx context.Context, query string, run func(*sqlx.Stmt) error) error {
+	if err := ctx.Err(); err != nil {
+		return err
+	}
 	if cached, isCached := p.acquireStatement(query); isCached {
 		defer cached.activeRuns.Done()
 		return run(cached.statement)

@@ -111,11 +111,7 @@ func (tx *Tx) ExecNamed(ctx context.Context, query string, row any) error {
 	return tx.Exec(ctx, positionalQuery, args...)
 }
 
-// useStatement checks ctx between statements, and never interrupts a write that has started.
 func (tx *Tx) useStatement(ctx context.Context, query string, run func(*sqlx.Stmt) error) error {
-	if err := ctx.Err(); err != nil {
-		return err
-	}
 	return tx.pool.useStatement(ctx, query, func(poolStatement *sqlx.Stmt) error {
 		statement := tx.tx.Stmtx(poolStatement)
 		defer statement.Close()

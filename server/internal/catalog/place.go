@@ -43,16 +43,16 @@ func (h *Handler) ListPlaces(_ context.Context, request api.ListPlacesRequestObj
 	case query != "":
 		places = searchPlaces(query, defaultOrigin)
 	case origin != nil:
-		places = rankPlaces(paging.PageSize, scoreByProximity(*origin))
+		places = rankPlaces(getCities(), paging.PageSize, scoreByProximity(*origin))
 	default:
-		places = rankPlaces(paging.PageSize, scoreSuggestion)
+		places = rankPlaces(getCities(), paging.PageSize, scoreSuggestion)
 	}
 	return api.ListPlaces200JSONResponse{Items: places}, nil
 }
 
 // FindNearestPlace returns the city whose center is nearest to point.
 func FindNearestPlace(point geo.Point) api.Place {
-	return rankPlaces(1, scoreByProximity(point))[0]
+	return rankPlaces(getCities(), 1, scoreByProximity(point))[0]
 }
 
 // searchPlaces reads query as the start of a name, or else as an address that contains one.
@@ -61,10 +61,13 @@ func searchPlaces(query string, origin geo.Point) []api.Place {
 	if len(words) == 0 {
 		return []api.Place{}
 	}
-	if places := rankPlaces(paging.PageSize, scoreByRelevance(origin, weighPrefixMatch(words))); len(places) > 0 {
+	candidates := getCitiesByFirstByte()[words[0][0]]
+	places := rankPlaces(candidates, paging.PageSize, scoreByRelevance(origin, weighPrefixMatch(words)))
+	// A single word that starts no name cannot contain one.
+	if len(places) > 0 || len(words) == 1 {
 		return places
 	}
-	return rankPlaces(paging.PageSize, scoreByRelevance(origin, weighAddressMatch(words)))
+	return rankPlaces(getCities(), paging.PageSize, scoreByRelevance(origin, weighAddressMatch(words)))
 }
 
 func isHouseNumberOrPostcode(word string) bool {
@@ -99,7 +102,7 @@ func weighAddressMatch(words []string) scoreFunc {
 	}
 	return func(candidate *city) float64 {
 		matchLength := 0
-		for key := range strings.SplitSeq(strings.Trim(candidate.searchKeys, "|"), "|") {
+		for key := range candidate.splitSearchKeys() {
 			if phrases[key] {
 				matchLength = max(matchLength, len(key))
 			}
@@ -136,12 +139,11 @@ func scoreSuggestion(candidate *city) float64 {
 }
 
 // rankPlaces returns at most limit cities, best first.
-func rankPlaces(limit int, scoreCity scoreFunc) []api.Place {
-	cities := getCities()
+func rankPlaces(cities []*city, limit int, scoreCity scoreFunc) []api.Place {
 	places := make([]api.Place, 0, limit+1)
 	scores := make([]float64, 0, limit+1)
-	for cityIndex := range cities {
-		score := scoreCity(&cities[cityIndex])
+	for _, candidate := range cities {
+		score := scoreCity(candidate)
 		rank := len(scores)
 		for rank > 0 && score > scores[rank-1] {
 			rank--
@@ -149,7 +151,7 @@ func rankPlaces(limit int, scoreCity scoreFunc) []api.Place {
 		if score > 0 && rank < limit {
 			count := min(len(scores)+1, limit)
 			scores = slices.Insert(scores, rank, score)[:count]
-			places = slices.Insert(places, rank, cities[cityIndex].Place)[:count]
+			places = slices.Insert(places, rank, candidate.Place)[:count]
 		}
 	}
 	return places

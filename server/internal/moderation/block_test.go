@@ -49,6 +49,17 @@ func TestBlockKeepsNotificationsOfRegisteredEvent(t *testing.T) {
 	assert.Len(t, attendee.ListNotifications(api.NotificationKindEventCancelled), 1)
 }
 
+func TestBlockKeepsCancelledEventInMyEventsOfAttendee(t *testing.T) {
+	t.Parallel()
+	server, school, event := publishSchoolEvent(t)
+	attendee := server.RegisterAttendee(event)
+	blockProfile(attendee.Client, school.ID)
+
+	event.Cancel()
+
+	assert.Len(t, apitest.DecodeBody[api.EventCardList](attendee.Get("/me/events")).Items, 1)
+}
+
 func TestFollowOfBlockedTeacherAnnouncesNoEventOfAnotherHost(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"slices"
 	"sync"
-	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -80,21 +79,4 @@ func TestSearchAnswersWhileWriterIsHeld(t *testing.T) {
 		assert.Len(t, apitest.DecodeBody[api.EventCardList](server.NewGuest().Get("/events")).Items, 1)
 		return nil
 	}))
-}
-
-func BenchmarkCreateRegistration(b *testing.B) {
-	server := apitest.NewServer(b)
-	event := server.PublishEvent(apitest.WithCapacity(400))
-	users := server.NewUsers(b.N)
-	var requestCount atomic.Int64
-	// Enough concurrent requests that the writer is never idle.
-	b.SetParallelism(8)
-
-	b.ResetTimer()
-	b.RunParallel(func(iterations *testing.PB) {
-		for iterations.Next() {
-			assert.Equal(b, http.StatusCreated, users[requestCount.Add(1)-1].SubmitRegistration(event.ID).Status)
-		}
-	})
-	b.ReportMetric(float64(b.N)/b.Elapsed().Seconds(), "registrations/s")
 }

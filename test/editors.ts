@@ -1,4 +1,3 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {
   buildEventDetail,
   buildList,
@@ -8,6 +7,7 @@ import {
   buildUser,
 } from './builders';
 import {advanceClock} from './clock';
+import {pressButtonAndWait, pressControlAndWait} from './press';
 import {renderApp} from './renderApp';
 
 export function buildEditableEvent(overrides = {}) {
@@ -48,25 +48,14 @@ export function renderSavedEvent(overrides = {}, {step = 'review', routes = {}} 
   });
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, {name}));
-  // Lets a sheet finish its animation.
-  await advanceClock(500);
-}
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceClock(0);
-}
-
 export function openStep(label: string) {
-  return pressControl(new RegExp(`: ${label}$`), 'tab');
+  return pressControlAndWait('tab', new RegExp(`: ${label}$`));
 }
 
 /** Saves a published event with the default scope. */
 export async function saveChanges() {
-  await pressControl('Save changes');
-  await pressControl('Save');
+  await pressButtonAndWait('Save changes');
+  await pressButtonAndWait('Save');
 }
 
 export function getLastBody(api, route: string) {
@@ -75,6 +64,6 @@ export function getLastBody(api, route: string) {
 
 /** Saves an existing draft and returns the request body. */
 export async function saveDraft(api) {
-  await pressControl('Save draft');
+  await pressButtonAndWait('Save draft');
   return getLastBody(api, 'PUT /events/:id');
 }

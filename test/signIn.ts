@@ -1,14 +1,13 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
-import {advanceClock} from './clock';
+import {fillField} from './fillField';
+import {pressButton} from './press';
 
 export async function submitEmail(email = 'eva@example.com') {
-  fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
-  await userEvent.press(screen.getByRole('button', {name: 'Send code'}));
+  await fillField('E-mail address', email);
+  await pressButton('Send code');
 }
 
 export async function enterCode(code = '407193') {
-  fireEvent.changeText(await screen.findByLabelText('One-time code'), code);
-  await advanceClock(0);
+  await fillField('One-time code', code);
 }
 
 /** Completes the open sign-in screen as an existing user. */

@@ -1,4 +1,5 @@
-import {act, renderHook, screen, userEvent} from '@testing-library/react-native';
+import {act, renderHook, screen} from '@testing-library/react-native';
+import {pressButton} from '../../test/press';
 import {ThemeProvider} from '../theme/ThemeProvider';
 import {OverlayProvider} from './OverlayProvider';
 import {useConfirm} from './useConfirm';
@@ -28,9 +29,6 @@ function renderOverlays() {
   return {openConfirmation, showToast: options => act(() => result.current.showToast(options))};
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('useConfirm', () => {
   it.each([
     [true, 'Delete'],
@@ -38,7 +36,7 @@ describe('useConfirm', () => {
   ])('resolves to %s when %s is pressed', async (expected, name) => {
     const answer = renderOverlays().openConfirmation();
 
-    await userEvent.press(screen.getByRole('button', {name}));
+    await pressButton(name);
 
     expect(await answer).toBe(expected);
     expect(screen.queryByText('Delete the draft?')).not.toBeOnTheScreen();
@@ -79,7 +77,7 @@ describe('useToast', () => {
     const onPress = jest.fn();
     renderOverlays().showToast({message: 'Not saved', action: {label: 'Retry', onPress}});
 
-    await userEvent.press(screen.getByRole('button', {name: 'Retry'}));
+    await pressButton('Retry');
 
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Not saved')).not.toBeOnTheScreen();

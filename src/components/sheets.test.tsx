@@ -1,8 +1,11 @@
 import {createNavigationContainerRef, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import {createRef, useState} from 'react';
-import {DeviceEventEmitter, Platform} from 'react-native';
+import {Platform} from 'react-native';
+import {advanceClock} from '../../test/clock';
+import {emitDeviceEvent} from '../../test/emitDeviceEvent';
+import {pressButtonAndWait} from '../../test/press';
 import {ThemeProvider} from '../theme/ThemeProvider';
 import {ActionSheet} from './ActionSheet';
 import {Button} from './Button';
@@ -52,28 +55,13 @@ function renderSheet(sheetProps) {
   return {onClose, onShare};
 }
 
-async function finishAnimations() {
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
-async function pressButton(name) {
-  await userEvent.press(screen.getByRole('button', {name}));
-  await finishAnimations();
-}
-
-async function pressHardwareBack() {
-  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-  await finishAnimations();
-}
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+const pressHardwareBack = () => emitDeviceEvent('hardwareBackPress');
 
 describe('Sheet', () => {
   it('closes when the backdrop is pressed', async () => {
     const {onClose} = renderSheet();
 
-    await pressButton('Close');
+    await pressButtonAndWait('Close');
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });
@@ -81,7 +69,7 @@ describe('Sheet', () => {
   it('stays open when canClose resolves to false', async () => {
     const {onClose} = renderSheet({canClose: async () => false});
 
-    await pressButton('Close');
+    await pressButtonAndWait('Close');
 
     expect(onClose).not.toHaveBeenCalled();
   });
@@ -91,7 +79,7 @@ describe('Sheet', () => {
     const {onClose} = renderSheet({ref, canClose: () => false});
 
     act(() => ref.current.close());
-    await finishAnimations();
+    await advanceClock(1000);
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });
@@ -100,9 +88,9 @@ describe('Sheet', () => {
 describe('ActionSheet', () => {
   it('runs the pressed action and closes', async () => {
     const {onShare} = renderSheet();
-    await pressButton('More');
+    await pressButtonAndWait('More');
 
-    await pressButton('Share');
+    await pressButtonAndWait('Share');
 
     expect(onShare).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Options')).not.toBeOnTheScreen();
@@ -110,7 +98,7 @@ describe('ActionSheet', () => {
 
   it('does not cover a route that opens over its screen', async () => {
     renderSheet();
-    await pressButton('More');
+    await pressButtonAndWait('More');
 
     act(() => navigationRef.navigate('SignIn'));
 
@@ -120,7 +108,7 @@ describe('ActionSheet', () => {
   it('hides the content below it from screen readers', async () => {
     renderSheet();
 
-    await pressButton('More');
+    await pressButtonAndWait('More');
 
     expect(screen.getByRole('heading')).toHaveTextContent('Options');
   });
@@ -138,7 +126,7 @@ if (Platform.OS === 'android') {
 
     it('closes only the top sheet', async () => {
       const {onClose} = renderSheet();
-      await pressButton('More');
+      await pressButtonAndWait('More');
 
       await pressHardwareBack();
 

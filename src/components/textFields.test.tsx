@@ -1,5 +1,6 @@
 import {render, screen, userEvent} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
+import {pressButton} from '../../test/press';
 import {FormTextField} from '../forms/FormTextField';
 import {ThemeProvider} from '../theme/ThemeProvider';
 import {Button} from './Button';
@@ -24,7 +25,7 @@ it('submits the text typed into a FormTextField', async () => {
   render(<NameForm onSubmit={onSubmit} />, renderOptions);
 
   await userEvent.type(screen.getByLabelText('Name'), 'Ana');
-  await userEvent.press(screen.getByRole('button', {name: 'Save'}));
+  await pressButton('Save');
 
   expect(onSubmit).toHaveBeenCalledWith({name: 'Ana'});
 });
@@ -45,7 +46,7 @@ it('clears a SearchField', async () => {
   const onChangeText = jest.fn();
   render(<SearchField label="Search" value="salsa" onChangeText={onChangeText} />, renderOptions);
 
-  await userEvent.press(screen.getByRole('button', {name: 'Clear'}));
+  await pressButton('Clear');
 
   expect(onChangeText).toHaveBeenCalledWith('');
 });

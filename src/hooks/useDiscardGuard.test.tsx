@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {screen, userEvent} from '@testing-library/react-native';
+import {pressButton} from '../../test/press';
 import {renderWithProviders} from '../../test/renderWithProviders';
 import {Button} from '../components/Button';
 import {useDiscardGuard} from './useDiscardGuard';
@@ -30,7 +30,7 @@ it.each([
   const {navigation} = await renderWithProviders(<Form isDirty={isDirty} />);
 
   for (const name of buttonNames) {
-    await userEvent.press(screen.getByRole('button', {name}));
+    await pressButton(name);
   }
 
   expect(navigation.getCurrentRoute().name).toBe(expectedRoute);

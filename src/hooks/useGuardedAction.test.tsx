@@ -1,8 +1,9 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {buildUser} from '../../test/builders';
 import {STORED_TOKEN} from '../../test/createTestContext';
 import {buildErrorResponse} from '../../test/fakes/api';
+import {pressButton} from '../../test/press';
 import {renderWithProviders} from '../../test/renderWithProviders';
 import {completeSignIn} from '../../test/signIn';
 import {baseApi} from '../api/baseApi';
@@ -38,7 +39,6 @@ function Form() {
   );
 }
 
-const pressButton = name => userEvent.press(screen.getByRole('button', {name}));
 const getSentTokens = api => api.getRequests('POST /events').map(({token}) => token);
 
 it('shows the toast instead of sign-in when offline', async () => {

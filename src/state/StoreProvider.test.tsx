@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {AppState, Text} from 'react-native';
+import {Text} from 'react-native';
+import {controlAppState} from '../../test/appState';
 import {buildUser} from '../../test/builders';
 import {advanceClock} from '../../test/clock';
 import {renderWithProviders} from '../../test/renderWithProviders';
@@ -33,10 +34,10 @@ it('refetches after reconnecting', async () => {
 });
 
 it('refetches on returning to the foreground', async () => {
-  const addEventListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+  const setAppState = controlAppState();
   const {api} = await renderFollowState();
 
-  await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await setAppState('active');
 
   expect(api.getRequests('GET /events/1')).toHaveLength(2);
 });

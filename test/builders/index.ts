@@ -1,6 +1,7 @@
 export * from './event';
 export * from './list';
 export * from './notification';
+export * from './organizer';
 export * from './place';
 export * from './profile';
 export * from './registration';

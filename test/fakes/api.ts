@@ -32,6 +32,10 @@ export const proxyFailure = new FailedResponse(AxiosError.ERR_BAD_RESPONSE, {
 /** A response that never arrives, for loading states. */
 export const pendingResponse = () => new Promise(() => {});
 
+export function delayResponse(delayMs: number, response: unknown) {
+  return () => new Promise(resolve => setTimeout(resolve, delayMs, response));
+}
+
 export function buildErrorResponse(
   status: number,
   code: ErrorCode,

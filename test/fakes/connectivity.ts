@@ -1,18 +1,18 @@
 import {act} from '@testing-library/react-native';
+import {createEmitter} from '../../src/services/emitter';
 
 export function createFakeConnectivity() {
-  const listeners = new Set<(isOnline: boolean) => void>();
+  const changes = createEmitter<boolean>();
   let isOnline = true;
   return {
     subscribe(listener: (isOnline: boolean) => void) {
-      listeners.add(listener);
       listener(isOnline);
-      return () => listeners.delete(listener);
+      return changes.subscribe(listener);
     },
     isOnline: () => isOnline,
     setOnline(value: boolean) {
       isOnline = value;
-      act(() => listeners.forEach(listener => listener(isOnline)));
+      act(() => changes.emit(isOnline));
     },
   };
 }

@@ -2,7 +2,7 @@ import {nativeModules} from './nativeModules';
 import {Platform} from 'react-native';
 import {createConnectivity} from '../../src/services/native/connectivity';
 import {advanceClock} from '../clock';
-import {emitDeviceEvent} from './device';
+import {emitDeviceEvent} from '../emitDeviceEvent';
 
 const fetchSpy = jest.spyOn(globalThis, 'fetch');
 

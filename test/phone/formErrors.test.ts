@@ -1,6 +1,8 @@
 import {ScrollView, View} from 'react-native';
 import {buildProfile} from '../builders';
-import {fillField, pressControl, renderNewEvent} from '../editors';
+import {renderNewEvent} from '../editors';
+import {fillField} from '../fillField';
+import {pressButtonAndWait} from '../press';
 
 it('scrolls to an invalid picker and its label', async () => {
   jest.spyOn(ScrollView.prototype, 'getInnerViewRef').mockReturnValue({});
@@ -10,7 +12,7 @@ it('scrolls to an invalid picker and its label', async () => {
   await renderNewEvent({'GET /schools/:id': buildProfile({canEdit: true, styles: []})});
   await fillField('Title', 'Salsa night');
 
-  await pressControl(/^Next/);
+  await pressButtonAndWait(/^Next/);
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({y: 852, animated: false});
 });

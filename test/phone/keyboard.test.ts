@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {Keyboard, KeyboardAvoidingView, Platform} from 'react-native';
 import {renderNewEvent} from '../editors';
+import {emitDeviceEvent} from '../emitDeviceEvent';
 import {pressButton} from '../press';
 import {renderEventDetail} from '../renderEventDetail';
-import {emitDeviceEvent} from './device';
 import {listAncestors, sumAncestorPadding} from './layout';
 
 const windowFrame = {x: 0, y: 0, width: 390, height: 844};

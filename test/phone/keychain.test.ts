@@ -1,6 +1,6 @@
 import {nativeModules} from './nativeModules';
 import {tokenStore} from '../../src/services/native/tokenStore';
-import {resetAppStorage} from './device';
+import {resetAppStorage} from './resetAppStorage';
 
 const keychain = nativeModules.RNKeychainManager;
 const items = new Map();

@@ -1,7 +1,7 @@
 import {nativeModules} from './nativeModules';
 import {PermissionsAndroid, Platform} from 'react-native';
 import {location} from '../../src/services/native/location';
-import {resetAppStorage} from './device';
+import {resetAppStorage} from './resetAppStorage';
 
 const COARSE_PERMISSION = 'android.permission.ACCESS_COARSE_LOCATION';
 const FINE_PERMISSION = 'android.permission.ACCESS_FINE_LOCATION';

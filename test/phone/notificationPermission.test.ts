@@ -2,7 +2,7 @@ import {nativeModules} from './nativeModules';
 import {AuthorizationStatus} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {createNotifier} from '../../src/services/native/notifier';
-import {resetAppStorage} from './device';
+import {resetAppStorage} from './resetAppStorage';
 
 const {AUTHORIZED, DENIED, NOT_DETERMINED} = AuthorizationStatus;
 const {getNotificationSettings, requestPermission} = nativeModules.NotifeeApiModule;

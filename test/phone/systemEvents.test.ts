@@ -4,11 +4,12 @@ import {links} from '../../src/services/native/links';
 import {sharing} from '../../src/services/native/sharing';
 import {controlAppState} from '../appState';
 import {buildEventDetail, buildProfile} from '../builders';
-import {fillField, renderNewEvent} from '../editors';
+import {renderNewEvent} from '../editors';
+import {emitDeviceEvent} from '../emitDeviceEvent';
+import {fillField} from '../fillField';
 import {pressButton, pressControl} from '../press';
 import {renderApp} from '../renderApp';
 import {renderEventDetail} from '../renderEventDetail';
-import {emitDeviceEvent} from './device';
 
 it('shows a change made while the app was in the background', async () => {
   const setAppState = controlAppState();

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildList, buildRegistration} from '../../../test/builders';
 import {advanceClock} from '../../../test/clock';
-import {pendingResponse, timeoutFailure} from '../../../test/fakes/api';
+import {delayResponse, pendingResponse, timeoutFailure} from '../../../test/fakes/api';
 import {pressControl} from '../../../test/press';
 import {ATTENDEES_ROUTE, renderAttendees} from '../../../test/renderAttendees';
 
@@ -12,8 +12,6 @@ const LATENCY_MS = 5_000;
 
 const toggleCheckIn = () => pressControl('checkbox', 'Check in Eva Novak');
 const getCheckbox = () => screen.getByRole('checkbox');
-const delayResponse = response => () =>
-  new Promise(resolve => setTimeout(resolve, LATENCY_MS, response));
 
 it('shows a check-in before the server answers', async () => {
   await renderAttendees({routes: {[CHECK_IN_ROUTE]: pendingResponse}});
@@ -44,7 +42,7 @@ it('keeps a pending check-in through a refetch', async () => {
 
 it('keeps a stored check-in when an older list arrives after it', async () => {
   const {api, services} = await renderAttendees({routes: {[CHECK_IN_ROUTE]: null}});
-  api.setResponse(ATTENDEES_ROUTE, delayResponse(buildList([buildRegistration()])));
+  api.setResponse(ATTENDEES_ROUTE, delayResponse(LATENCY_MS, buildList([buildRegistration()])));
   await services.socket.receiveMessage(EVENT_UPDATE);
 
   await toggleCheckIn();
@@ -55,7 +53,7 @@ it('keeps a stored check-in when an older list arrives after it', async () => {
 
 it('sends an undo only after its check-in has been answered', async () => {
   const {api} = await renderAttendees({
-    routes: {[CHECK_IN_ROUTE]: delayResponse(null), [UNDO_ROUTE]: null},
+    routes: {[CHECK_IN_ROUTE]: delayResponse(LATENCY_MS, null), [UNDO_ROUTE]: null},
   });
 
   await toggleCheckIn();

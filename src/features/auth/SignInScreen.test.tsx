@@ -1,14 +1,13 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import {buildUser} from '../../../test/builders';
 import {advanceClock} from '../../../test/clock';
 import {buildErrorResponse, timeoutFailure} from '../../../test/fakes/api';
 import {createDefaultRoutes} from '../../../test/fakes/defaultRoutes';
+import {pressButton} from '../../../test/press';
 import {renderWithProviders} from '../../../test/renderWithProviders';
 import {completeSignIn, enterCode, submitEmail} from '../../../test/signIn';
 import {SignInPrompt} from '../../components/SignInPrompt';
-
-const pressButton = name => userEvent.press(screen.getByRole('button', {name}));
 
 async function openSignIn(routes) {
   const context = await renderWithProviders(<SignInPrompt title="Previous screen" />, {routes});

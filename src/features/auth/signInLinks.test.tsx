@@ -1,5 +1,6 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildUser} from '../../../test/builders';
+import {pressButton} from '../../../test/press';
 import {renderApp} from '../../../test/renderApp';
 
 it("opens a link to sign-in in the device's language", async () => {
@@ -17,7 +18,7 @@ it('sends a signed-in user from a link to sign-in to the tabs', async () => {
 it.each(['Terms of use', 'Privacy'])('opens %s over sign-in', async name => {
   await renderApp({path: '/sign-in'});
 
-  await userEvent.press(screen.getByRole('button', {name}));
+  await pressButton(name);
 
   expect(screen.getByText('Send code', {includeHiddenElements: true})).not.toBeVisible();
 });

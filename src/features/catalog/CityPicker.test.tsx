@@ -1,6 +1,7 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildList, buildPlace} from '../../../test/builders';
 import {networkFailure} from '../../../test/fakes/api';
+import {pressButton} from '../../../test/press';
 import {renderWithProviders} from '../../../test/renderWithProviders';
 import {CityPicker} from './CityPicker';
 
@@ -21,7 +22,7 @@ async function searchCities(searchText, searchResponse) {
 it('selects a city that the search found', async () => {
   const onSelect = await searchCities(' Dunaj ', buildList([vienna]));
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Vienna, AT'}));
+  await pressButton('Vienna, AT');
 
   expect(onSelect).toHaveBeenCalledWith(vienna);
 });

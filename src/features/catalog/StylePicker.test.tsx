@@ -1,5 +1,6 @@
 import {fireEvent, screen, userEvent, within} from '@testing-library/react-native';
 import {networkFailure} from '../../../test/fakes/api';
+import {pressControl} from '../../../test/press';
 import {renderWithProviders} from '../../../test/renderWithProviders';
 import {StylePicker} from './StylePicker';
 
@@ -15,7 +16,7 @@ async function renderPicker(props = {}, options = {}) {
 it('appends a pressed style to the selection', async () => {
   const onChange = await renderPicker({value: ['salsa']});
 
-  await userEvent.press(await screen.findByRole('checkbox', {name: 'Balboa'}));
+  await pressControl('checkbox', 'Balboa');
 
   expect(onChange).toHaveBeenCalledWith(['salsa', 'balboa']);
 });
@@ -32,7 +33,7 @@ it('selects a whole family', async () => {
 it('refuses a selection above maxCount', async () => {
   const onChange = await renderPicker({value: ['salsa'], maxCount: 1});
 
-  await userEvent.press(await screen.findByRole('checkbox', {name: 'Balboa'}));
+  await pressControl('checkbox', 'Balboa');
 
   expect(screen.getByText('Choose at most 1.')).toBeOnTheScreen();
   expect(onChange).not.toHaveBeenCalled();

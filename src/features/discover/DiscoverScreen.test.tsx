@@ -6,7 +6,7 @@ import {
   buildProfileCard,
   ljubljanaCoordinates,
 } from '../../../test/builders';
-import {pressControl} from '../../../test/press';
+import {pressButton, pressControl} from '../../../test/press';
 import {renderApp} from '../../../test/renderApp';
 
 const routes = {
@@ -18,8 +18,8 @@ const routes = {
 const getLastParams = api => api.getRequests('GET /events').at(-1).params;
 
 async function chooseLjubljana() {
-  await pressControl('button', 'Choose a city');
-  await pressControl('button', 'Ljubljana, SI');
+  await pressButton('Choose a city');
+  await pressButton('Ljubljana, SI');
   await screen.findByText('Ljubljana · 50 km');
 }
 
@@ -68,7 +68,7 @@ describe('filters', () => {
     api.setResponse('GET /events', buildList());
     await pressControl('radio', 'Tonight');
 
-    await pressControl('button', 'Show all events');
+    await pressButton('Show all events');
 
     expect(await screen.findByText('Swingout clinic')).toBeVisible();
   });
@@ -124,7 +124,7 @@ describe('location', () => {
   it('changes the radius in the location sheet', async () => {
     const {api} = await renderApp({routes});
     await chooseLjubljana();
-    await pressControl('button', 'Ljubljana · 50 km');
+    await pressButton('Ljubljana · 50 km');
 
     await pressControl('radio', '10 km');
 

@@ -1,14 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {
   buildEditableEvent,
-  fillField,
   getLastBody,
   openStep,
-  pressControl,
   renderSavedEvent,
   saveChanges,
 } from '../../../test/editors';
 import {buildErrorResponse, networkFailure} from '../../../test/fakes/api';
+import {fillField} from '../../../test/fillField';
+import {pressButtonAndWait, pressControlAndWait} from '../../../test/press';
 
 const audience = {recipientCount: 14, registeredCount: 9, followerCount: 5, occurrenceCount: 1};
 
@@ -16,7 +16,7 @@ describe('opening', () => {
   it('opens a section from Review', async () => {
     await renderSavedEvent();
 
-    await pressControl(/^Where/);
+    await pressButtonAndWait(/^Where/);
 
     expect(screen.getByLabelText('Venue')).toHaveDisplayValue('Stara dvorana');
   });
@@ -37,7 +37,7 @@ describe('saving a published event', () => {
     await renderSavedEvent({}, {step: 'when', routes: {'GET /events/:id/audience': audience}});
     await fillField('Start time', '12:00');
 
-    await pressControl('Save changes');
+    await pressButtonAndWait('Save changes');
 
     expect(await screen.findByText('14 people will be notified')).toBeVisible();
   });
@@ -46,7 +46,7 @@ describe('saving a published event', () => {
     await renderSavedEvent({}, {step: 'basics'});
     await fillField('Title', 'New title');
 
-    await pressControl('Save changes');
+    await pressButtonAndWait('Save changes');
 
     expect(screen.getByText(/won't be notified/)).toBeVisible();
   });
@@ -55,9 +55,9 @@ describe('saving a published event', () => {
     const {api} = await renderSavedEvent({seriesId: 'series-1'}, {step: 'when'});
     await fillField('Start time', '12:00');
 
-    await pressControl('Save changes');
-    await pressControl(/This and following/, 'radio');
-    await pressControl('Save');
+    await pressButtonAndWait('Save changes');
+    await pressControlAndWait('radio', /This and following/);
+    await pressButtonAndWait('Save');
 
     expect(api.getRequests('PUT /events/:id')).toMatchObject([{params: {scope: 'following'}}]);
   });
@@ -66,8 +66,8 @@ describe('saving a published event', () => {
     const {api} = await renderSavedEvent({}, {step: 'when'});
     await fillField('Start time', '12:00');
 
-    await pressControl('Save changes');
-    await pressControl('Keep editing');
+    await pressButtonAndWait('Save changes');
+    await pressButtonAndWait('Keep editing');
 
     expect(api.getRequests('PUT /events/:id')).toEqual([]);
   });
@@ -78,7 +78,7 @@ describe('saving a published event', () => {
       {step: 'registration'},
     );
 
-    await pressControl(/Ask for a role/, 'switch');
+    await pressControlAndWait('switch', /Ask for a role/);
     await saveChanges();
 
     expect(getLastBody(api, 'PUT /events/:id').maxRoleImbalance).toBeNull();
@@ -138,7 +138,7 @@ describe('version conflict', () => {
   it('takes their value on request', async () => {
     await saveTitleAfter({title: 'Their title'});
 
-    await pressControl('Use their version');
+    await pressButtonAndWait('Use their version');
 
     expect(screen.getByText('Their title')).toBeVisible();
   });
@@ -154,9 +154,9 @@ describe('actions', () => {
   it('cancels this and the following occurrences', async () => {
     const {api} = await renderSavedEvent({seriesId: 'series-1'});
 
-    await pressControl('Cancel event');
-    await pressControl(/This and following/, 'radio');
-    await pressControl('Yes, cancel it');
+    await pressButtonAndWait('Cancel event');
+    await pressControlAndWait('radio', /This and following/);
+    await pressButtonAndWait('Yes, cancel it');
 
     expect(api.getRequests('POST /events/event-1/cancel')).toMatchObject([
       {params: {scope: 'following'}},
@@ -166,8 +166,8 @@ describe('actions', () => {
   it('deletes a draft after confirmation', async () => {
     await renderSavedEvent({status: 'draft'}, {routes: {'DELETE /events/event-1': null}});
 
-    await pressControl('Delete draft');
-    await pressControl('Delete');
+    await pressButtonAndWait('Delete draft');
+    await pressButtonAndWait('Delete');
 
     expect(screen.getByText('Draft deleted')).toBeOnTheScreen();
   });
@@ -179,7 +179,7 @@ describe('actions', () => {
       {routes: {'POST /events/:id/copy': copy, 'GET /events/copy-1': copy}},
     );
 
-    await pressControl('Copy event');
+    await pressButtonAndWait('Copy event');
 
     expect(await screen.findByText('Ready to publish?')).toBeVisible();
   });

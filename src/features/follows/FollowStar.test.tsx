@@ -1,6 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {buildEventCard, buildEventDetail, buildList, buildUser} from '../../../test/builders';
 import {networkFailure, pendingResponse} from '../../../test/fakes/api';
+import {pressButton} from '../../../test/press';
 import {renderApp} from '../../../test/renderApp';
 import {completeSignIn} from '../../../test/signIn';
 
@@ -47,7 +48,7 @@ it('shows a follow from Event detail in the list', async () => {
   await renderDiscover({path: '/events/event-1'});
   await userEvent.press(await findStar());
 
-  await userEvent.press(screen.getByRole('button', {name: 'Back'}));
+  await pressButton('Back');
 
   expect(screen.getByRole('heading', {name: 'Discover'})).toBeVisible();
   expect(await findStar()).toBeChecked();

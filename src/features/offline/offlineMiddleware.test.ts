@@ -1,7 +1,7 @@
 import {buildEventCard, buildEventDetail, buildList, buildUser} from '../../../test/builders';
 import {advanceClock} from '../../../test/clock';
 import {createTestStore} from '../../../test/createTestStore';
-import {buildErrorResponse, pendingResponse} from '../../../test/fakes/api';
+import {buildErrorResponse, delayResponse, pendingResponse} from '../../../test/fakes/api';
 import {currentUserApi} from '../../api/currentUserApi';
 import {sessionEnded} from '../../state/sessionSlice';
 import {eventsApi} from '../events/api';
@@ -114,8 +114,7 @@ it('deletes saved responses on sign-out', async () => {
 });
 
 it('does not save a response that arrives after sign-out', async () => {
-  const delayedResponse = () => new Promise(resolve => setTimeout(resolve, 1000, event));
-  const app = await startAppAndViewEvent({routes: {'GET /events/:id': delayedResponse}});
+  const app = await startAppAndViewEvent({routes: {'GET /events/:id': delayResponse(1000, event)}});
 
   app.store.dispatch(sessionEnded());
   await advanceClock(1000);

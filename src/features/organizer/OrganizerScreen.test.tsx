@@ -1,6 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {buildList, buildManagedProfile, buildRegistrationCounts} from '../../../test/builders';
-import {buildManagedEvent} from '../../../test/builders/organizer';
+import {
+  buildList,
+  buildManagedEvent,
+  buildManagedProfile,
+  buildRegistrationCounts,
+} from '../../../test/builders';
 import {networkFailure} from '../../../test/fakes/api';
 import {pressButton, pressControl} from '../../../test/press';
 import {renderOrganizerArea} from '../../../test/renderOrganizerArea';

@@ -1,13 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {
-  fillField,
-  openStep,
-  pressControl,
-  renderSavedEvent,
-  saveDraft,
-} from '../../../test/editors';
+import {openStep, renderSavedEvent, saveDraft} from '../../../test/editors';
 import {buildErrorResponse, pendingResponse} from '../../../test/fakes/api';
 import {advanceClock} from '../../../test/clock';
+import {fillField} from '../../../test/fillField';
+import {pressButtonAndWait} from '../../../test/press';
 
 function renderCover(uploadResponse) {
   return renderSavedEvent(
@@ -19,7 +15,7 @@ function renderCover(uploadResponse) {
 it('saves a photo whose upload ends on another step', async () => {
   let finishUpload;
   const {api} = await renderCover(() => new Promise(resolve => (finishUpload = resolve)));
-  await pressControl('Replace');
+  await pressButtonAndWait('Replace');
   await openStep('Where');
 
   finishUpload({url: '/api/v1/photos/new'});
@@ -31,7 +27,7 @@ it('saves a photo whose upload ends on another step', async () => {
 it('removes the photo', async () => {
   const {api} = await renderCover();
 
-  await pressControl('Remove photo');
+  await pressButtonAndWait('Remove photo');
 
   expect((await saveDraft(api)).coverUrl).toBeNull();
 });
@@ -39,16 +35,16 @@ it('removes the photo', async () => {
 it('shows the progress of an upload', async () => {
   await renderCover(pendingResponse);
 
-  await pressControl('Replace');
+  await pressButtonAndWait('Replace');
 
   expect(screen.getByRole('progressbar', {name: 'Uploading'})).toBeVisible();
 });
 
 it('refuses to save during an upload', async () => {
   await renderCover(pendingResponse);
-  await pressControl('Replace');
+  await pressButtonAndWait('Replace');
 
-  await pressControl('Save draft');
+  await pressButtonAndWait('Save draft');
 
   expect(screen.getByText(/still uploading/)).toBeOnTheScreen();
 });
@@ -56,7 +52,7 @@ it('refuses to save during an upload', async () => {
 it('explains an unsupported file', async () => {
   await renderCover(buildErrorResponse(400, 'unsupported_image'));
 
-  await pressControl('Replace');
+  await pressButtonAndWait('Replace');
 
   expect(screen.getByText(/Choose a JPEG, PNG or WebP/)).toBeVisible();
 });
@@ -65,7 +61,7 @@ it('keeps the previous photo when an upload fails', async () => {
   const {api} = await renderCover(buildErrorResponse(400, 'unsupported_image'));
   await fillField('Title', 'New title');
 
-  await pressControl('Replace');
+  await pressButtonAndWait('Replace');
 
   expect((await saveDraft(api)).coverUrl).toBe('/api/v1/photos/old');
 });
@@ -74,7 +70,7 @@ it('names the limit for an oversized file', async () => {
   const {services} = await renderCover();
   services.photoPicker.pickPhoto.mockResolvedValue({byteCount: 16_000_000});
 
-  await pressControl('Replace');
+  await pressButtonAndWait('Replace');
 
   expect(screen.getByText(/under 15 MB/)).toBeVisible();
 });
@@ -83,7 +79,7 @@ it('explains a failure of the picker', async () => {
   const {services} = await renderCover();
   services.photoPicker.pickPhoto.mockRejectedValue(new Error('permission'));
 
-  await pressControl('Replace');
+  await pressButtonAndWait('Replace');
 
   expect(screen.getByText(/couldn't open this photo/)).toBeVisible();
 });

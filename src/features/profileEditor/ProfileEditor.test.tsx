@@ -5,20 +5,22 @@ import {
   buildUser,
   ljubljanaCoordinates,
 } from '../../../test/builders';
-import {fillField, getLastBody, pressControl, renderEditor} from '../../../test/editors';
+import {getLastBody, renderEditor} from '../../../test/editors';
 import {buildErrorResponse, timeoutFailure} from '../../../test/fakes/api';
+import {fillField} from '../../../test/fillField';
+import {pressButtonAndWait, pressControlAndWait} from '../../../test/press';
 
 const renderSchool = routes => renderEditor('/organizer/profiles/school/school-1', routes);
 
 async function submitNewSchool(routes) {
   const context = await renderEditor('/organizer/profiles/school/new', routes);
   await fillField('School name', ' Studio Ritem ');
-  await pressControl(/^Dance styles/);
-  await pressControl('Balboa', 'checkbox');
-  await pressControl('Done');
-  await pressControl(/^City/);
-  await pressControl('Ljubljana, SI');
-  await pressControl('Create profile');
+  await pressButtonAndWait(/^Dance styles/);
+  await pressControlAndWait('checkbox', 'Balboa');
+  await pressButtonAndWait('Done');
+  await pressButtonAndWait(/^City/);
+  await pressButtonAndWait('Ljubljana, SI');
+  await pressButtonAndWait('Create profile');
   return context;
 }
 
@@ -45,7 +47,7 @@ describe('a new profile', () => {
     api.setResponse('POST /schools', buildProfile());
 
     await fillField('School name', 'Studio Korak');
-    await pressControl('Create profile');
+    await pressButtonAndWait('Create profile');
 
     expect(getLastBody(api, 'PUT /schools/school-1').name).toBe('Studio Korak');
   });
@@ -53,7 +55,7 @@ describe('a new profile', () => {
   it('names each missing field', async () => {
     await renderEditor('/organizer/profiles/school/new');
 
-    await pressControl('Create profile');
+    await pressButtonAndWait('Create profile');
 
     expect(
       screen.getAllByText(/This is required|at least one style|city from the list/),
@@ -74,8 +76,8 @@ describe('a saved profile', () => {
       'GET /teachers/:id': teacher,
     });
 
-    await pressControl('DJ', 'radio');
-    await pressControl('Save');
+    await pressControlAndWait('radio', 'DJ');
+    await pressButtonAndWait('Save');
 
     expect(getLastBody(api, 'PUT /teachers/teacher-1').role).toBe('DJ');
   });
@@ -92,7 +94,7 @@ describe('a saved profile', () => {
       'PUT /schools/:id': buildErrorResponse(400, 'validation_failed', {fields}),
     });
 
-    await pressControl('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.getByHintText("This doesn't look right.")).toHaveDisplayValue('Studio Ritem');
   });
@@ -101,7 +103,7 @@ describe('a saved profile', () => {
     await renderSchool();
     await fillField('Bio (optional)', 'Swing since 2009');
 
-    await pressControl('Back');
+    await pressButtonAndWait('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
@@ -110,7 +112,7 @@ describe('a saved profile', () => {
     const {api} = await renderSchool();
     api.setResponse('GET /schools/:id', buildProfile({canEdit: true, futureEventCount: 12}));
 
-    await pressControl('Delete profile');
+    await pressButtonAndWait('Delete profile');
 
     expect(screen.getByText(/12 upcoming events will be cancelled/)).toBeVisible();
   });
@@ -121,8 +123,8 @@ describe('a saved profile', () => {
   ])('answers "%s" with %i deletion requests', async (answer, expectedCount) => {
     const {api} = await renderSchool({'DELETE /schools/:id': null});
 
-    await pressControl('Delete profile');
-    await pressControl(answer);
+    await pressButtonAndWait('Delete profile');
+    await pressButtonAndWait(answer);
 
     expect(api.getRequests('DELETE /schools/school-1')).toHaveLength(expectedCount);
   });

@@ -1,13 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {buildList, buildPlace, ljubljanaCoordinates} from '../../../test/builders';
-import {
-  fillField,
-  getLastBody,
-  pressControl,
-  renderSavedEvent,
-  saveDraft,
-} from '../../../test/editors';
+import {getLastBody, renderSavedEvent, saveDraft} from '../../../test/editors';
 import {buildErrorResponse} from '../../../test/fakes/api';
+import {fillField} from '../../../test/fillField';
+import {pressButtonAndWait} from '../../../test/press';
 
 const maribor = buildPlace({name: 'Maribor', lat: 46.5547, lng: 15.6459});
 const venuePin = {lat: 46.06, lng: 14.52, hasPin: true};
@@ -18,9 +14,9 @@ function renderLocation(overrides, routes) {
 
 async function pastePin(response) {
   const context = await renderLocation({}, {'POST /pins': response});
-  await pressControl(/Add a pin/);
+  await pressButtonAndWait(/Add a pin/);
   await fillField('Coordinates or a map link', 'pasted text');
-  await pressControl('Set pin');
+  await pressButtonAndWait('Set pin');
   return context;
 }
 
@@ -45,8 +41,8 @@ it('warns about a pin far from the city', async () => {
 it('sends the current position as the pin', async () => {
   const {api} = await renderLocation();
 
-  await pressControl(/Add a pin/);
-  await pressControl('Use my current position');
+  await pressButtonAndWait(/Add a pin/);
+  await pressButtonAndWait('Use my current position');
 
   expect(getLastBody(api, 'POST /pins')).toEqual({text: '46.051100, 14.505100'});
 });
@@ -54,7 +50,7 @@ it('sends the current position as the pin', async () => {
 it("saves the city's coordinates once the pin is removed", async () => {
   const {api} = await renderLocation(venuePin);
 
-  await pressControl('Remove pin');
+  await pressButtonAndWait('Remove pin');
 
   expect(await saveDraft(api)).toMatchObject({...ljubljanaCoordinates, hasPin: false});
 });
@@ -62,8 +58,8 @@ it("saves the city's coordinates once the pin is removed", async () => {
 it('removes the pin when a distant city is chosen', async () => {
   const {api} = await renderLocation(venuePin, {'GET /places': buildList([maribor])});
 
-  await pressControl(/^City/);
-  await pressControl('Maribor, SI');
+  await pressButtonAndWait(/^City/);
+  await pressButtonAndWait('Maribor, SI');
 
   expect(await saveDraft(api)).toMatchObject({lat: maribor.lat, hasPin: false});
 });
@@ -79,7 +75,7 @@ it('warns when the address changes and the pin does not', async () => {
 it('searches the map for the venue when there is no pin', async () => {
   const {services} = await renderLocation({address: 'Trubarjeva 12'});
 
-  await pressControl('Check in Maps');
+  await pressButtonAndWait('Check in Maps');
 
   expect(services.links.openMap).toHaveBeenCalledWith(
     expect.objectContaining({query: 'Stara dvorana, Trubarjeva 12, Ljubljana'}),

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {fillField, pressControl, renderSavedEvent, saveDraft} from '../../../../test/editors';
+import {renderSavedEvent, saveDraft} from '../../../../test/editors';
+import {fillField} from '../../../../test/fillField';
+import {pressControlAndWait} from '../../../../test/press';
 
 const weeklySeries = {seriesId: 'series-1', recurrence: {rule: 'weekly', until: '2027-01-31'}};
 
@@ -59,7 +61,7 @@ describe('recurrence', () => {
   it('counts 10 weekly dates from tomorrow until 70 days from today', async () => {
     await renderDraft();
 
-    await pressControl('Weekly', 'radio');
+    await pressControlAndWait('radio', 'Weekly');
     await fillField('Until', '2027-03-20');
 
     expect(screen.getByText('10 dates · last on 14 Mar')).toBeVisible();
@@ -68,7 +70,7 @@ describe('recurrence', () => {
   it('skips a pressed date', async () => {
     const {api} = await renderDraft(weeklySeries);
 
-    await pressControl('17 Jan', 'checkbox');
+    await pressControlAndWait('checkbox', '17 Jan');
 
     expect((await saveDraft(api)).recurrence.skippedDates).toEqual(['2027-01-17']);
   });
@@ -84,7 +86,7 @@ describe('recurrence', () => {
   it('names the weekday of a monthly rule', async () => {
     await renderDraft();
 
-    await pressControl('Monthly', 'radio');
+    await pressControlAndWait('radio', 'Monthly');
 
     expect(screen.getByRole('radio', {name: 'Second Sunday of the month'})).toBeChecked();
   });
@@ -92,7 +94,7 @@ describe('recurrence', () => {
   it('removes the series of a draft that no longer repeats', async () => {
     const {api} = await renderDraft(weeklySeries);
 
-    await pressControl('Never', 'radio');
+    await pressControlAndWait('radio', 'Never');
 
     expect((await saveDraft(api)).removeRecurrence).toBe(true);
   });

@@ -1,8 +1,9 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FlatList, RefreshControl, Text} from 'react-native';
 import {buildEventCard, buildList, buildUser} from '../../../../test/builders';
 import {advanceClock} from '../../../../test/clock';
 import {networkFailure, pendingResponse, timeoutFailure} from '../../../../test/fakes/api';
+import {pressButton, pressControl} from '../../../../test/press';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {getFormatters} from '../../../i18n/formatters';
 import {useSearchEventsInfiniteQuery} from '../api';
@@ -39,7 +40,7 @@ it('loads the events on Retry after a timeout', async () => {
   const {api} = await renderList(timeoutFailure);
   api.setResponse('GET /events', buildList([clinic]));
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Retry'}));
+  await pressButton('Retry');
 
   expect(await screen.findByText(clinic.title)).toBeVisible();
 });
@@ -60,7 +61,7 @@ it('retries only the page that failed', async () => {
   api.setResponse('GET /events', networkFailure);
   await scrollToEnd();
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Retry'}));
+  await pressButton('Retry');
 
   expect(api.getRequests('GET /events').map(request => request.params.page)).toEqual([1, 2, 2]);
 });
@@ -90,7 +91,7 @@ it('renders only the card whose star is pressed', async () => {
   // A card formats its start time on every render.
   const formatTime = jest.spyOn(getFormatters('en'), 'formatTime');
 
-  await userEvent.press(screen.getByRole('checkbox', {name: 'Follow Milonga'}));
+  await pressControl('checkbox', 'Follow Milonga');
   await advanceClock(100);
 
   expect(formatTime.mock.calls).toEqual([[milonga.startAt]]);

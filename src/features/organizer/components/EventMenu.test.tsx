@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildEventDetail, buildList} from '../../../../test/builders';
-import {buildManagedEvent} from '../../../../test/builders/organizer';
+import {buildEventDetail, buildList, buildManagedEvent} from '../../../../test/builders';
 import {pressButton} from '../../../../test/press';
 import {renderOrganizerArea} from '../../../../test/renderOrganizerArea';
 

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {buildList, buildTeacherCard} from '../../../../test/builders';
 import {advanceClock} from '../../../../test/clock';
-import {fillField, pressControl} from '../../../../test/editors';
 import {networkFailure} from '../../../../test/fakes/api';
+import {fillField} from '../../../../test/fillField';
+import {pressButtonAndWait} from '../../../../test/press';
 import {renderWithProviders} from '../../../../test/renderWithProviders';
 import {TeacherPicker} from './TeacherPicker';
 
@@ -40,7 +41,7 @@ it('removes a selected teacher who is not among the results', async () => {
   const onChange = jest.fn();
   await renderPicker(buildList(), {value: [teacher], onChange});
 
-  await pressControl('Remove Nika Zupan');
+  await pressButtonAndWait('Remove Nika Zupan');
 
   expect(onChange).toHaveBeenCalledWith([]);
 });

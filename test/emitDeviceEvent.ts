@@ -1,13 +1,6 @@
 import {act} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
-import {cache} from '../../src/services/native/cache';
-import {advanceClock} from '../clock';
-import {createFakeCache} from '../fakes/storage';
-
-/** Gives the native services the empty storage of a new installation. */
-export function resetAppStorage() {
-  Object.assign(cache, createFakeCache());
-}
+import {advanceClock} from './clock';
 
 /** Sends an event as the system would, and waits for the animations that it starts. */
 export async function emitDeviceEvent(eventName: string, payload?: object) {

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {isAccessError} from '../../api/apiError';
-import type {EventCard} from '../../api/schema';
 import {CoverScreen} from '../../components/CoverScreen';
 import {QueryErrorState} from '../../components/QueryErrorState';
 import {Screen} from '../../components/Screen';
@@ -10,7 +9,7 @@ import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../state/hooks';
-import {selectCachedCard} from '../follows/selectCachedCard';
+import {selectCachedEvent} from '../follows/cachedCards';
 import {useLiveEvent} from '../live/useLiveEvent';
 import {EventDetailLayout} from './components/EventDetailLayout';
 import {EventDetailSkeleton} from './components/EventDetailSkeleton';
@@ -23,7 +22,7 @@ export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'
   const query = useEventDetail(eventId);
   const refreshControl = useRefreshControl(query);
   const {currentData: detail, error} = query;
-  const event = useAppSelector(state => detail ?? selectCachedCard<EventCard>(state, eventId));
+  const event = useAppSelector(state => detail ?? selectCachedEvent(state, eventId));
   const errorProps = {error, onRetry: query.refetch, isRetrying: query.isFetching};
 
   useRecordView(eventId);

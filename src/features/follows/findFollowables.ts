@@ -1,7 +1,9 @@
+import type {EventCard, ProfileCard} from '../../api/schema';
+
 /** The tags of the queries whose responses contain events, schools or teachers. */
 export const FOLLOWABLE_TAGS = ['Event', 'MyEvents', 'Profile', 'Follows'] as const;
 
-type Followable = {id: string; isFollowed: boolean; followerCount?: number};
+export type Followable = (EventCard | ProfileCard) & {followerCount?: number};
 
 function isFollowable(value: object): value is Followable {
   return 'id' in value && 'isFollowed' in value;

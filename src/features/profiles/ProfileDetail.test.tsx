@@ -7,7 +7,12 @@ import {
   buildTeacherCard,
   buildUser,
 } from '../../../test/builders';
-import {buildErrorResponse, pendingResponse, timeoutFailure} from '../../../test/fakes/api';
+import {
+  buildErrorResponse,
+  delayResponse,
+  pendingResponse,
+  timeoutFailure,
+} from '../../../test/fakes/api';
 import {pressButton, pressControl} from '../../../test/press';
 import {renderApp} from '../../../test/renderApp';
 import {renderSearch} from '../../../test/renderSearch';
@@ -148,6 +153,17 @@ describe('actions', () => {
 describe('failures', () => {
   it('says that a deleted school was not found', async () => {
     await renderSchool({}, {'GET /schools/:id': buildErrorResponse(404, 'not_found')});
+
+    expect(await screen.findByText('School not found')).toBeVisible();
+  });
+
+  it("says that a link with a cached event's id was not found", async () => {
+    const routes = {
+      'GET /events': buildList([buildEventCard()]),
+      'GET /schools/:id': delayResponse(500, buildErrorResponse(404, 'not_found')),
+    };
+
+    await renderApp({path: '/schools/event-1', routes});
 
     expect(await screen.findByText('School not found')).toBeVisible();
   });

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode, isAccessError} from '../../api/apiError';
-import type {ProfileCard} from '../../api/schema';
 import {CoverScreen} from '../../components/CoverScreen';
 import {QueryErrorState} from '../../components/QueryErrorState';
 import {Screen} from '../../components/Screen';
@@ -11,7 +10,7 @@ import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {useAppSelector} from '../../state/hooks';
 import {useSearchEventsInfiniteQuery} from '../events/api';
-import {selectCachedCard} from '../follows/selectCachedCard';
+import {selectCachedProfile} from '../follows/cachedCards';
 import {useGetProfileQuery, type ProfileKey} from './api';
 import {ProfileDetailLayout} from './components/ProfileDetailLayout';
 import {ProfileDetailSkeleton} from './components/ProfileDetailSkeleton';
@@ -26,7 +25,7 @@ export function ProfileDetail({kind, id}: ProfileKey) {
   );
   const refreshControl = useRefreshControl(query, eventsQuery.refetch);
   const {currentData: detail, error} = query;
-  const profile = useAppSelector(state => detail ?? selectCachedCard<ProfileCard>(state, id));
+  const profile = useAppSelector(state => detail ?? selectCachedProfile(state, id));
 
   useScreenTitle(profile?.name);
 

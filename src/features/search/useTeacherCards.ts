@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {shallowEqual} from 'react-redux';
 import type {ProfileCard} from '../../api/schema';
 import {useAppDispatch, useAppSelector} from '../../state/hooks';
-import {selectCachedCard} from '../follows/selectCachedCard';
+import {selectCachedProfile} from '../follows/cachedCards';
 import {profilesApi} from '../profiles/api';
 
 /** Returns the teachers of `teacherIds`, without those that are still loading or do not exist. */
@@ -20,7 +20,7 @@ export function useTeacherCards(teacherIds: string[]): ProfileCard[] {
   }, [dispatch, joinedIds]);
 
   return useAppSelector(
-    state => teacherIds.flatMap(id => selectCachedCard<ProfileCard>(state, id) ?? []),
+    state => teacherIds.flatMap(id => selectCachedProfile(state, id) ?? []),
     shallowEqual,
   );
 }

@@ -5,7 +5,7 @@ import {API_BASE_PATH} from '../../api/urls';
 import {ModalSheet} from '../../components/ModalSheet';
 import {Text} from '../../components/Text';
 import {mdiCalendarSyncOutline} from '../../theme/icons.generated';
-import {getProfileUrl} from '../profiles/api';
+import {getProfilePath} from '../profiles/api';
 import {FeedActions} from './components/FeedActions';
 
 /** Returns the menu action for a profile's public feed. Render `feedSheet` beside the menu. */
@@ -27,7 +27,7 @@ export function useProfileFeed(profile: ProfileCard) {
     >
       <FeedActions
         name={profile.name}
-        path={`${API_BASE_PATH}${getProfileUrl(profile)}/calendar.ics`}
+        path={`${API_BASE_PATH}${getProfilePath(profile)}/calendar.ics`}
       />
       <Text variant="secondary">{t('feed.description')}</Text>
     </ModalSheet>

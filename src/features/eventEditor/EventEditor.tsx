@@ -12,8 +12,8 @@ import {usePhotoUpload} from '../photos/usePhotoUpload';
 import {ConflictBanner} from './components/ConflictBanner';
 import {EditorColumns} from './components/EditorColumns';
 import {EditorFooter} from './components/EditorFooter';
-import {EventActions} from './components/EventActions';
 import {EventPreview} from './components/EventPreview';
+import {SavedEventActions} from './components/SavedEventActions';
 import {StepHeader} from './components/StepHeader';
 import type {EventValues} from './form/eventValues';
 import type {Step} from './form/stepFields';
@@ -120,7 +120,7 @@ export function EventEditor({defaultValues, initialEvent, initialStep}: Props) {
                 onOpenStep={openStep}
               />
               {savedEvent && (
-                <EventActions
+                <SavedEventActions
                   event={savedEvent}
                   onRemoved={isDraft ? submission.closeDeletedDraft : submission.closeEditor}
                 />

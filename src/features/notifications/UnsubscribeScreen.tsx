@@ -16,7 +16,7 @@ import {
 } from '../../theme/icons.generated';
 import {useUnsubscribeFromEmailMutation} from './api';
 
-const stateAppearances = {
+const STATE_APPEARANCES = {
   confirm: {icon: mdiEmailOffOutline, tone: 'accent'},
   done: {icon: mdiEmailCheckOutline, tone: 'success'},
   invalidLink: {icon: mdiLinkVariantOff, tone: 'warning'},
@@ -66,7 +66,7 @@ export function UnsubscribeScreen({navigation, route}: ScreenProps<'Unsubscribe'
       <ScreenScrollView>
         <StateMessage
           role={state === 'confirm' ? undefined : 'alert'}
-          illustration={<IconTile {...stateAppearances[state]} size={72} />}
+          illustration={<IconTile {...STATE_APPEARANCES[state]} size={72} />}
           title={t(`unsubscribe.${state}.title`)}
           description={t(`unsubscribe.${state}.description`)}
           action={state === 'confirm' ? confirmAction : settingsAction}

@@ -13,7 +13,7 @@ import {
 } from '../../theme/icons.generated';
 import type {FillTone} from '../../theme/themes';
 
-export const kindAppearances: Record<NotificationKind, {icon: string; tone: FillTone}> = {
+export const KIND_APPEARANCES: Record<NotificationKind, {icon: string; tone: FillTone}> = {
   event_changed: {icon: mdiClockAlertOutline, tone: 'warning'},
   event_cancelled: {icon: mdiCalendarRemoveOutline, tone: 'danger'},
   new_event: {icon: mdiCalendarPlusOutline, tone: 'accent'},

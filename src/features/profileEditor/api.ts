@@ -1,7 +1,7 @@
 import {baseApi} from '../../api/baseApi';
 import type {Profile, ProfileInput, ProfileKind} from '../../api/schema';
 import type {TagType} from '../../api/tags';
-import {getProfileUrl, profileCollectionUrls, type ProfileKey} from '../profiles/api';
+import {getProfilePath, PROFILE_COLLECTION_PATHS, type ProfileKey} from '../profiles/api';
 
 const profileTags: TagType[] = ['Profile', 'ManagedProfiles', 'CurrentUser', 'Follows'];
 const hostedEventTags: TagType[] = ['Event', 'ManagedEvents', 'MyEvents', 'Statistics'];
@@ -9,15 +9,15 @@ const hostedEventTags: TagType[] = ['Event', 'ManagedEvents', 'MyEvents', 'Stati
 const profileEditorApi = baseApi.injectEndpoints({
   endpoints: build => ({
     createProfile: build.mutation<Profile, {kind: ProfileKind; body: ProfileInput}>({
-      query: ({kind, body}) => ({url: profileCollectionUrls[kind], method: 'POST', body}),
+      query: ({kind, body}) => ({url: PROFILE_COLLECTION_PATHS[kind], method: 'POST', body}),
       invalidatesTags: profileTags,
     }),
     updateProfile: build.mutation<Profile, ProfileKey & {body: ProfileInput}>({
-      query: ({body, ...key}) => ({url: getProfileUrl(key), method: 'PUT', body}),
+      query: ({body, ...key}) => ({url: getProfilePath(key), method: 'PUT', body}),
       invalidatesTags: [...profileTags, 'Event'],
     }),
     deleteProfile: build.mutation<null, ProfileKey>({
-      query: key => ({url: getProfileUrl(key), method: 'DELETE'}),
+      query: key => ({url: getProfilePath(key), method: 'DELETE'}),
       invalidatesTags: [...profileTags, ...hostedEventTags],
     }),
   }),

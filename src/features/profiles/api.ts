@@ -17,22 +17,22 @@ export type ProfileSearch = {kind: ProfileKind} & Omit<
   'page'
 >;
 
-export const profileCollectionUrls = {school: '/schools', teacher: '/teachers'};
+export const PROFILE_COLLECTION_PATHS = {school: '/schools', teacher: '/teachers'};
 
-export function getProfileUrl({kind, id}: ProfileKey): string {
-  return `${profileCollectionUrls[kind]}/${encodeURIComponent(id)}`;
+export function getProfilePath({kind, id}: ProfileKey): string {
+  return `${PROFILE_COLLECTION_PATHS[kind]}/${encodeURIComponent(id)}`;
 }
 
 export const profilesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getProfile: build.query<Profile, ProfileKey>({
-      query: key => ({url: getProfileUrl(key)}),
+      query: key => ({url: getProfilePath(key)}),
       providesTags: (_profile, _error, {id}) => [{type: 'Profile', id}],
     }),
     searchProfiles: build.infiniteQuery<ProfileCardList, ProfileSearch, number>({
       infiniteQueryOptions,
       query: ({queryArg: {kind, ...filters}, pageParam}) => ({
-        url: profileCollectionUrls[kind],
+        url: PROFILE_COLLECTION_PATHS[kind],
         params: {...filters, page: pageParam},
       }),
       providesTags: data => getListTags('Profile', flattenPages(data)),

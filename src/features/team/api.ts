@@ -1,12 +1,13 @@
 import {baseApi} from '../../api/baseApi';
 import type {Member, MemberInput, MemberList, MemberRole} from '../../api/schema';
 import type {TagType} from '../../api/tags';
-import {getProfileUrl} from '../profiles/api';
+import {getProfilePath} from '../profiles/api';
 
 type MemberKey = {schoolId: string; memberId: string};
 
-const getMembersUrl = (id: string) => `${getProfileUrl({kind: 'school', id})}/members`;
-const getMemberUrl = ({schoolId, memberId}: MemberKey) => `${getMembersUrl(schoolId)}/${memberId}`;
+const getMembersPath = (id: string) => `${getProfilePath({kind: 'school', id})}/members`;
+const getMemberPath = ({schoolId, memberId}: MemberKey) =>
+  `${getMembersPath(schoolId)}/${memberId}`;
 
 // A removal unlists teachers, and a change to the user's own membership changes what they manage.
 const invalidatesTags: TagType[] = [
@@ -22,20 +23,20 @@ const invalidatesTags: TagType[] = [
 const teamApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listMembers: build.query<Member[], string>({
-      query: schoolId => ({url: getMembersUrl(schoolId)}),
+      query: schoolId => ({url: getMembersPath(schoolId)}),
       transformResponse: (list: MemberList) => list.items,
       providesTags: ['Members'],
     }),
     inviteMember: build.mutation<Member, {schoolId: string; body: MemberInput}>({
-      query: ({schoolId, body}) => ({url: getMembersUrl(schoolId), method: 'POST', body}),
+      query: ({schoolId, body}) => ({url: getMembersPath(schoolId), method: 'POST', body}),
       invalidatesTags: ['Members', 'Profile'],
     }),
     updateMember: build.mutation<Member, MemberKey & {role: MemberRole}>({
-      query: ({role, ...key}) => ({url: getMemberUrl(key), method: 'PATCH', body: {role}}),
+      query: ({role, ...key}) => ({url: getMemberPath(key), method: 'PATCH', body: {role}}),
       invalidatesTags,
     }),
     removeMember: build.mutation<null, MemberKey>({
-      query: key => ({url: getMemberUrl(key), method: 'DELETE'}),
+      query: key => ({url: getMemberPath(key), method: 'DELETE'}),
       invalidatesTags,
     }),
   }),

@@ -21,7 +21,7 @@ function buildMapTarget({venue, address, city, pin}: Values): MapTarget | undefi
 }
 
 /** A location stored with a pin lacks its city's centre, so the centre is looked up by name. */
-function useCityCentre({city, pin}: Pick<Values, 'city' | 'pin'>): City | null {
+function useCityCenter({city, pin}: Pick<Values, 'city' | 'pin'>): City | null {
   const {currentData: places} = useListPlacesQuery(
     city && pin ? {q: city.name, lat: city.lat, lng: city.lng} : skipToken,
   );
@@ -39,15 +39,15 @@ export function useLocationFields() {
   const [venue, address] = useWatch<Values, ['venue', 'address']>({name: ['venue', 'address']});
   const {value: city, onChange: setCity} = cityController.field;
   const {value: pin, onChange: setPin} = pinField;
-  const cityCentre = useCityCentre({city, pin});
+  const cityCenter = useCityCenter({city, pin});
 
   function getPinWarning(): string | undefined {
-    if (!pin || !cityCentre) {
+    if (!pin || !cityCenter) {
       return undefined;
     }
-    const distanceKm = getDistanceKm(pin, cityCentre);
+    const distanceKm = getDistanceKm(pin, cityCenter);
     if (distanceKm > CITY_RADIUS_KM) {
-      return t('pin.farFromCity', {distance: formatDistance(distanceKm), city: cityCentre.name});
+      return t('pin.farFromCity', {distance: formatDistance(distanceKm), city: cityCenter.name});
     }
     const initial = formState.defaultValues;
     const isPinUnchanged = pin.lat === initial?.pin?.lat && pin.lng === initial.pin.lng;
@@ -70,7 +70,7 @@ export function useLocationFields() {
 
   function removePin() {
     setPin(null);
-    setCity(cityCentre);
+    setCity(cityCenter);
   }
 
   return {

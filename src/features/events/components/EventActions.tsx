@@ -13,7 +13,7 @@ import {FollowButton} from '../../follows/FollowButton';
 import {FollowStar} from '../../follows/FollowStar';
 import {RegistrationButton} from '../../registrations/components/RegistrationButton';
 import {getActiveRegistration} from '../../registrations/registrationState';
-import {getFollowTarget} from '../getFollowTarget';
+import {getEventFollowTarget} from '../getEventFollowTarget';
 import {useIsPriceBesideAction} from '../pricePlacement';
 
 interface Props {
@@ -37,7 +37,7 @@ function MainAction({event, detail}: Props) {
     return <Skeleton height={sizes.button} borderRadius={radius.button} />;
   }
   if (isFollowMainAction(detail)) {
-    return <FollowButton {...getFollowTarget(event)} />;
+    return <FollowButton {...getEventFollowTarget(event)} />;
   }
   return <RegistrationButton event={detail} />;
 }
@@ -46,7 +46,7 @@ function SecondaryAction({event, detail}: Props) {
   if (event.status === 'draft' || isFollowMainAction(detail)) {
     return null;
   }
-  return <FollowStar {...getFollowTarget(event)} variant="square" />;
+  return <FollowStar {...getEventFollowTarget(event)} variant="square" />;
 }
 
 function ShortPrice({priceText, variant}: {priceText: string; variant: TextVariant}) {

@@ -12,7 +12,7 @@ import {joinFacts} from '../../../utils/text';
 import {countLocalDays, getToday, isMultiDayEvent} from '../../../utils/wallClock';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
 import {FollowStar} from '../../follows/FollowStar';
-import {getFollowTarget} from '../getFollowTarget';
+import {getEventFollowTarget} from '../getEventFollowTarget';
 import {useEventBadge} from '../useEventBadge';
 import {EventThumbnail} from './EventThumbnail';
 
@@ -87,7 +87,7 @@ export const EventCard = memo(function EventCardView({event, showsDate, badge, i
           </View>
         </View>
       </Card>
-      {!isPreview && <FollowStar {...getFollowTarget(event)} style={styles.star} />}
+      {!isPreview && <FollowStar {...getEventFollowTarget(event)} style={styles.star} />}
     </View>
   );
 });

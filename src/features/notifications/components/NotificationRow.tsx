@@ -8,7 +8,7 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {createThemedStyles} from '../../../theme/createThemedStyles';
 import {radius, spacing} from '../../../theme/tokens';
-import {kindAppearances} from '../kindAppearances';
+import {KIND_APPEARANCES} from '../kindAppearances';
 
 interface Props {
   notification: Notification;
@@ -34,7 +34,7 @@ export function NotificationRow({notification, timeLabel, onPress}: Props) {
       onPress={onPress}
       style={styles.row}
     >
-      <IconTile {...kindAppearances[kind]} />
+      <IconTile {...KIND_APPEARANCES[kind]} />
       <View style={styles.content}>
         <View style={styles.heading}>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>

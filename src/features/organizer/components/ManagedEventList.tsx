@@ -10,8 +10,8 @@ import {useItemMenu} from '../../../hooks/useItemMenu';
 import {useAppDispatch} from '../../../state/hooks';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {organizerApi} from '../api';
-import {EventMenu} from './EventMenu';
 import {ManagedEventCard} from './ManagedEventCard';
+import {ManagedEventMenu} from './ManagedEventMenu';
 
 // A series keeps its key, and so stays expanded, when another occurrence comes to represent it.
 const getItemKey = ({event}: ManagedEvent) => event.seriesId ?? event.id;
@@ -45,7 +45,7 @@ export function ManagedEventList({query, header, period}: Props) {
         skeleton={<CardListSkeleton />}
         onRefresh={refreshProfilesAndSeries}
       />
-      {menuProps && <EventMenu {...menuProps} period={period} />}
+      {menuProps && <ManagedEventMenu {...menuProps} period={period} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import {ActionSheet, type SheetAction} from '../../../components/ActionSheet';
 import {useExternalLinks} from '../../../hooks/useExternalLinks';
 import type {ItemMenuProps} from '../../../hooks/useItemMenu';
 import {mdiExportVariant, mdiEyeOutline, mdiLogout} from '../../../theme/icons.generated';
-import {getProfileUrl} from '../../profiles/api';
+import {getProfilePath} from '../../profiles/api';
 import {useMemberChanges} from '../../team/useMemberChanges';
 import {useManagedProfile} from '../useManagedProfile';
 
@@ -21,7 +21,7 @@ export function ManagedProfileMenu({item, ...sheetProps}: ItemMenuProps<ManagedP
     {
       label: t('common:share'),
       icon: mdiExportVariant,
-      onPress: () => sharePublicLink(profile.name, getProfileUrl(profile)),
+      onPress: () => sharePublicLink(profile.name, getProfilePath(profile)),
     },
   ];
   if (memberId) {

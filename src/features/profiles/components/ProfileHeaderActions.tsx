@@ -1,7 +1,7 @@
 import type {Profile, ProfileCard} from '../../../api/schema';
 import {CoverActions} from '../../../components/CoverActions';
 import {useExternalLinks} from '../../../hooks/useExternalLinks';
-import {getProfileUrl} from '../api';
+import {getProfilePath} from '../api';
 import {ProfileMenu} from './ProfileMenu';
 
 export function ProfileHeaderActions({profile, detail}: {profile: ProfileCard; detail?: Profile}) {
@@ -9,7 +9,7 @@ export function ProfileHeaderActions({profile, detail}: {profile: ProfileCard; d
 
   return (
     <CoverActions
-      onShare={() => sharePublicLink(profile.name, getProfileUrl(profile))}
+      onShare={() => sharePublicLink(profile.name, getProfilePath(profile))}
       renderMenu={detail && (sheetProps => <ProfileMenu {...sheetProps} profile={detail} />)}
     />
   );

@@ -12,8 +12,9 @@ import {Touchable} from '../../../components/Touchable';
 import {useFormatters} from '../../../i18n/formatters';
 import {radius, spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
+import {joinFacts} from '../../../utils/text';
 import {EventThumbnail} from '../../events/components/EventThumbnail';
-import {useFigures} from '../useFigures';
+import {useFigures, type Figure} from '../useFigures';
 
 export const EVENT_COLUMNS = [
   {name: 'event', style: {flexBasis: 180, flexGrow: 8, flexShrink: 1}},
@@ -24,70 +25,85 @@ export const EVENT_COLUMNS = [
   {name: 'fillRate', style: {flexBasis: 92, flexGrow: 4}},
 ] as const;
 
-function EventFiguresRowContent({event}: {event: EventStatistics}) {
-  const {t} = useTranslation();
-  const {formatDateTime} = useFormatters();
-  const navigation = useNavigation();
+interface Props {
+  event: EventStatistics;
+}
+
+function EventSummary({event, subtitle}: Props & {subtitle: string}) {
   const isDesktop = useIsDesktop();
-  const {fillRate, ...counts} = useFigures(event);
-  const {eventId, title} = event;
-  const startTime = formatDateTime(event.startAt);
-  const isCancelled = event.status === 'cancelled';
-  const subtitle = isCancelled ? `${t('eventStatus.cancelled')} · ${startTime}` : startTime;
-  const descriptions = [...Object.values(counts), fillRate].map(figure => figure.description);
+  const {viewCount, followCount, registrationCount, waitlistCount, fillRate} = useFigures(event);
+  const counts = [viewCount, followCount, registrationCount];
+  if (event.waitlistCount > 0) {
+    counts.push(waitlistCount);
+  }
 
-  const phoneCounts = Object.values(counts).filter(
-    figure => figure !== counts.waitlistCount || event.waitlistCount > 0,
-  );
-
-  const summary = (
+  return (
     <View style={styles.summary}>
-      <EventThumbnail event={{...event, id: eventId}} size={44} borderRadius={10} />
+      <EventThumbnail event={{...event, id: event.eventId}} size={44} borderRadius={10} />
       <View style={styles.flexible}>
         <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
+          {event.title}
         </Text>
-        <Text variant="secondary" tone={isCancelled ? 'danger' : 'secondary'}>
+        <Text variant="secondary" tone={event.status === 'cancelled' ? 'danger' : 'secondary'}>
           {subtitle}
         </Text>
-        {!isDesktop && (
-          <View style={styles.counts}>
-            {phoneCounts.map(({label, icon, text}) => (
-              <View key={label} style={styles.count}>
-                <Icon path={icon} size={14} tone="secondary" />
-                <Text variant="label" tone="default">
-                  {text}
-                </Text>
-              </View>
-            ))}
-          </View>
-        )}
+        {!isDesktop && <InlineCounts figures={counts} />}
       </View>
       {!isDesktop && <Text variant="bodyStrong">{fillRate.text}</Text>}
     </View>
   );
-  const cells = {
-    event: summary,
-    viewCount: <Text>{counts.viewCount.text}</Text>,
-    followCount: <Text>{counts.followCount.text}</Text>,
-    registrationCount: <Text>{counts.registrationCount.text}</Text>,
-    waitlistCount: <Text>{counts.waitlistCount.text}</Text>,
-    fillRate: (
-      <View style={styles.count}>
-        <View style={styles.flexible}>
-          {event.fillRate !== undefined && (
-            <Meter
-              label={fillRate.label}
-              segments={[{value: event.fillRate, color: 'success'}]}
-              max={100}
-            />
-          )}
+}
+
+function InlineCounts({figures}: {figures: Figure[]}) {
+  return (
+    <View style={styles.counts}>
+      {figures.map(({label, icon, text}) => (
+        <View key={label} style={styles.count}>
+          <Icon path={icon} size={14} tone="secondary" />
+          <Text variant="label" tone="default">
+            {text}
+          </Text>
         </View>
-        <Text variant="bodyStrong" align="right" style={styles.percentage}>
-          {fillRate.text}
-        </Text>
+      ))}
+    </View>
+  );
+}
+
+function FillRateCell({percent, figure}: {percent?: number; figure: Figure}) {
+  return (
+    <View style={styles.count}>
+      <View style={styles.flexible}>
+        {percent !== undefined && (
+          <Meter label={figure.label} segments={[{value: percent, color: 'success'}]} max={100} />
+        )}
       </View>
-    ),
+      <Text variant="bodyStrong" align="right" style={styles.percentage}>
+        {figure.text}
+      </Text>
+    </View>
+  );
+}
+
+function EventFiguresRowContent({event}: Props) {
+  const {t} = useTranslation();
+  const {formatDateTime} = useFormatters();
+  const navigation = useNavigation();
+  const isDesktop = useIsDesktop();
+  const figures = useFigures(event);
+  const {eventId, title, status, startAt} = event;
+  const subtitle = joinFacts([
+    status === 'cancelled' && t('eventStatus.cancelled'),
+    formatDateTime(startAt),
+  ]);
+  const descriptions = Object.values(figures).map(figure => figure.description);
+
+  const cells = {
+    event: <EventSummary event={event} subtitle={subtitle} />,
+    viewCount: <Text>{figures.viewCount.text}</Text>,
+    followCount: <Text>{figures.followCount.text}</Text>,
+    registrationCount: <Text>{figures.registrationCount.text}</Text>,
+    waitlistCount: <Text>{figures.waitlistCount.text}</Text>,
+    fillRate: <FillRateCell percent={event.fillRate} figure={figures.fillRate} />,
   };
 
   return (
@@ -96,7 +112,7 @@ function EventFiguresRowContent({event}: {event: EventStatistics}) {
       onPress={() => navigation.navigate('EventDetail', {eventId})}
       style={[styles.row, !isDesktop && styles.phoneRow]}
     >
-      {isDesktop ? <TableRow columns={EVENT_COLUMNS} cells={cells} /> : summary}
+      {isDesktop ? <TableRow columns={EVENT_COLUMNS} cells={cells} /> : cells.event}
     </Touchable>
   );
 }

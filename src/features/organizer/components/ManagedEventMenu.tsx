@@ -22,7 +22,7 @@ import {useConfirmedPublish} from '../useConfirmedPublish';
 
 type Props = ItemMenuProps<ManagedEvent> & {period: ManagedEventsPeriod};
 
-export function EventMenu({item, period, ...sheetProps}: Props) {
+export function ManagedEventMenu({item, period, ...sheetProps}: Props) {
   const {event, canManageHost, canViewAttendees} = item;
   const {id: eventId, status} = event;
   const {t} = useTranslation(['organizer', 'eventEditor', 'common']);

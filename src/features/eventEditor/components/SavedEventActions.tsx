@@ -18,7 +18,7 @@ interface Props {
   onRemoved: () => void;
 }
 
-export function EventActions({event, onRemoved}: Props) {
+export function SavedEventActions({event, onRemoved}: Props) {
   const {t} = useTranslation('eventEditor');
   const {copyEvent, isCopying} = useCopyEvent();
   const {cancelEvent, isCancelling, cancelSheet} = useCancelEvent();

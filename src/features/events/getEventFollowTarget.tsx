@@ -3,7 +3,7 @@ import {sizes} from '../../theme/tokens';
 import type {FollowTarget} from '../follows/useToggleFollow';
 import {EventThumbnail} from './components/EventThumbnail';
 
-export function getFollowTarget(event: EventCard): FollowTarget {
+export function getEventFollowTarget(event: EventCard): FollowTarget {
   return {
     targetType: 'event',
     targetId: event.id,

@@ -9,5 +9,6 @@ export default defineConfig(({mode}) => ({
   define: {global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production')},
   resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
   optimizeDeps: {rolldownOptions: {resolve: {extensions}}},
-  build: {outDir: '../dist/web', emptyOutDir: true},
+  // Inlined assets would add React Navigation's unused header icons to the first download.
+  build: {outDir: '../dist/web', emptyOutDir: true, assetsInlineLimit: 0},
 }));

@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {ScreenNoticeContext} from './components/Screen';
 import {OfflineNotice} from './features/offline/OfflineNotice';
@@ -23,18 +22,16 @@ export function App({services}: {services: Services}) {
     return null;
   }
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesProvider services={services}>
-          <StoreProvider store={store}>
-            <ThemeProvider>
-              <ScreenNoticeContext value={offlineNotice}>
-                <Navigation />
-              </ScreenNoticeContext>
-            </ThemeProvider>
-          </StoreProvider>
-        </ServicesProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ServicesProvider services={services}>
+        <StoreProvider store={store}>
+          <ThemeProvider>
+            <ScreenNoticeContext value={offlineNotice}>
+              <Navigation />
+            </ScreenNoticeContext>
+          </ThemeProvider>
+        </StoreProvider>
+      </ServicesProvider>
+    </SafeAreaProvider>
   );
 }

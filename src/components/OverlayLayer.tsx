@@ -1,6 +1,5 @@
 import {Activity, useContext, useEffect, useEffectEvent, useId, type ReactNode} from 'react';
 import {BackHandler, Keyboard, Modal, Platform, StyleSheet, View} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Portal} from 'react-native-paper';
 import {OverlayContext} from './overlayContext';
 import {ToastOutlet} from './ToastOutlet';
@@ -86,10 +85,10 @@ export function OverlayLayer({
 
   const layer = (
     <Container {...containerProps} isFocused={isFocused}>
-      <GestureHandlerRootView style={styles.layer}>
+      <View style={styles.layer}>
         {children}
         <ToastOutlet layerId={id} />
-      </GestureHandlerRootView>
+      </View>
     </Container>
   );
 

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {Animated, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {GestureDetector, GestureHandlerRootView, usePanGesture} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {useAnimatedProgress} from '../theme/motion';
@@ -70,8 +70,9 @@ export function SheetPanel({
     outputRange: [isDesktop ? spacing.xl : panelHeight, 0],
   });
 
+  // The only gesture root of the app: here it keeps the library out of the first web download.
   return (
-    <>
+    <GestureHandlerRootView>
       <Backdrop opacity={progress} isAccessible={!isDesktop} onPress={onRequestClose} />
       <KeyboardAvoidingArea>
         <View
@@ -110,7 +111,7 @@ export function SheetPanel({
           </Animated.View>
         </View>
       </KeyboardAvoidingArea>
-    </>
+    </GestureHandlerRootView>
   );
 }
 

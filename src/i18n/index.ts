@@ -1,8 +1,9 @@
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import type {Language} from '../api/schema';
-import en from './en';
-import sl from './sl';
+import type en from './en';
+import initialEn from './en/initial';
+import initialSl from './sl/initial';
 
 // Keys are typed from English alone, so Slovenian is free to add its `_two` and `_few` forms.
 // translations.test.ts keeps the two languages in step.
@@ -18,7 +19,8 @@ export const languages = ['en', 'sl'] as const satisfies Language[];
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: {en, sl},
+  // Only the namespaces used outside lazy screens. Copies, because i18next adds the others to them.
+  resources: {en: {...initialEn}, sl: {...initialSl}},
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',

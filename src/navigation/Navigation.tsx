@@ -1,5 +1,5 @@
 import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {OverlayProvider} from '../components/OverlayProvider';
 import {SocketConnection} from '../features/live/SocketConnection';
@@ -7,13 +7,10 @@ import {NotificationListener} from '../features/notifications/NotificationListen
 import {useServices} from '../services/ServicesProvider';
 import {useIsDesktop} from '../theme/useIsDesktop';
 import {useNavigationTheme} from '../theme/useNavigationTheme';
-import {preloadLazyScreens} from './createLazyScreen';
 import {createLinking} from './linking';
 import {RootStack} from './RootStack';
+import {ScreenPreloader} from './ScreenPreloader';
 import {Sidebar} from './Sidebar';
-
-// Leaves the network to the first screen's own requests.
-const PRELOAD_DELAY_MS = 2000;
 
 const documentTitle = {
   formatter: (options?: {title?: string}) =>
@@ -32,14 +29,6 @@ export function Navigation() {
     setCurrentRouteName(containerRef.getCurrentRoute()?.name);
   }
 
-  useEffect(() => {
-    // A phone bundle already contains every screen.
-    if (Platform.OS === 'web') {
-      const timer = setTimeout(preloadLazyScreens, PRELOAD_DELAY_MS);
-      return () => clearTimeout(timer);
-    }
-  }, []);
-
   return (
     <NavigationContainer
       ref={containerRef}
@@ -56,6 +45,8 @@ export function Navigation() {
             <RootStack />
           </View>
         </View>
+        {/* A phone bundle already contains every screen. */}
+        {Platform.OS === 'web' && <ScreenPreloader />}
         <SocketConnection />
         {currentRouteName !== undefined && <NotificationListener />}
       </OverlayProvider>

@@ -3,7 +3,6 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
-import {EventDetailScreen} from '../features/events/EventDetailScreen';
 import {useReducedMotion} from '../theme/useReducedMotion';
 import * as lazy from './lazyScreens';
 import {MainTabs} from './MainTabs';
@@ -38,7 +37,7 @@ export function RootStack() {
         component={lazy.SignInScreen}
         options={{presentation: 'containedModal'}}
       />
-      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="EventDetail" component={lazy.EventDetailScreen} />
       <Stack.Screen name="SchoolDetail" component={lazy.SchoolDetailScreen} />
       <Stack.Screen name="TeacherDetail" component={lazy.TeacherDetailScreen} />
       <Stack.Screen name="FollowedProfiles" component={lazy.FollowedProfilesScreen} />
@@ -61,6 +60,7 @@ export function RootStack() {
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
       <Stack.Group screenOptions={SHEET_OPTIONS}>
         <Stack.Screen name="DiscoverLocation" component={lazy.DiscoverLocationSheet} />
+        <Stack.Screen name="DiscoverCity" component={lazy.DiscoverCitySheet} />
         <Stack.Screen name="Registration" component={lazy.RegistrationSheet} />
         <Stack.Screen name="NotifyAttendees" component={lazy.NotifyAttendeesSheet} />
       </Stack.Group>

@@ -3,22 +3,21 @@ import {StyleSheet} from 'react-native';
 import {Spinner} from '../components/Spinner';
 import {ScreenFailure} from './ScreenFailure';
 
-const loaders: (() => Promise<void>)[] = [];
-
 /**
- * Loads a screen's code on first use. Unlike React.lazy it can retry a failed download, and it
- * renders a preloaded screen without showing the fallback first.
+ * Loads a screen's code and texts on first use. Unlike React.lazy it can retry a failed download,
+ * and it renders a preloaded screen without showing the fallback first.
  */
 export function createLazyScreen<Props extends object>(
   importScreen: () => Promise<ComponentType<Props>>,
 ) {
   let LoadedScreen: ComponentType<Props> | undefined;
   async function loadScreen() {
-    LoadedScreen = await importScreen();
+    if (!LoadedScreen) {
+      [LoadedScreen] = await Promise.all([importScreen(), import('../i18n/addAllNamespaces')]);
+    }
   }
-  loaders.push(loadScreen);
 
-  return function LazyScreen(props: Props) {
+  function LazyScreen(props: Props) {
     const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(
       LoadedScreen ? 'loaded' : 'loading',
     );
@@ -43,12 +42,9 @@ export function createLazyScreen<Props extends object>(
     }
     // Without a background, so that the screen under a loading sheet stays visible.
     return <Spinner style={styles.spinner} />;
-  };
-}
+  }
 
-/** Downloads every screen, so that each opens at once and also offline. */
-export async function preloadLazyScreens() {
-  await Promise.allSettled(loaders.map(loadScreen => loadScreen()));
+  return Object.assign(LazyScreen, {preload: loadScreen});
 }
 
 const styles = StyleSheet.create({

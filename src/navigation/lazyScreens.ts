@@ -1,5 +1,8 @@
 import {createLazyScreen} from './createLazyScreen';
 
+export const EventDetailScreen = createLazyScreen(
+  async () => (await import('../features/events/EventDetailScreen')).EventDetailScreen,
+);
 export const SearchScreen = createLazyScreen(
   async () => (await import('../features/search/SearchScreen')).SearchScreen,
 );
@@ -81,4 +84,7 @@ export const NotifyAttendeesSheet = createLazyScreen(
 );
 export const DiscoverLocationSheet = createLazyScreen(
   async () => (await import('../features/discover/DiscoverLocationSheet')).DiscoverLocationSheet,
+);
+export const DiscoverCitySheet = createLazyScreen(
+  async () => (await import('../features/discover/DiscoverCitySheet')).DiscoverCitySheet,
 );

@@ -23,6 +23,7 @@ const config: LinkingOptions<StackParamList>['config'] = {
     },
     SignIn: 'sign-in',
     DiscoverLocation: 'location',
+    DiscoverCity: 'city',
     EventDetail: 'events/:eventId',
     Registration: 'events/:eventId/register',
     SchoolDetail: 'schools/:profileId',

@@ -36,6 +36,7 @@ export type StackParamList = {
   NotFound: undefined;
 
   DiscoverLocation: undefined;
+  DiscoverCity: undefined;
   EventDetail: {eventId: string};
   Registration: {eventId: string};
   SchoolDetail: {profileId: string};

@@ -1,64 +1,12 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Place} from '../../api/schema';
-import {Badge} from '../../components/Badge';
-import {Icon} from '../../components/Icon';
-import {ListGroup} from '../../components/ListGroup';
-import {ListRow} from '../../components/ListRow';
 import {ModalSheet} from '../../components/ModalSheet';
-import {SearchField} from '../../components/SearchField';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import type {Coordinates} from '../../services/types';
-import {mdiMapMarkerOutline} from '../../theme/icons.generated';
-import {useListPlacesQuery} from './api';
-import {PickerResults} from './components/PickerResults';
+import {CityOptions, type CityOptionsProps} from './components/CityOptions';
 
-const MAX_SEARCH_LENGTH = 200;
-
-interface Props {
+interface Props extends CityOptionsProps {
   isOpen: boolean;
+  /** Also called after `onSelect`. */
   onClose: () => void;
-  /** The picker closes after this call. */
-  onSelect: (place: Place) => void;
-  /** Cities close to this position rank higher. */
-  near?: Coordinates | null;
-}
-
-function CityOptions({onSelect, near}: Pick<Props, 'onSelect' | 'near'>) {
-  const {t} = useTranslation('catalog');
-  const [searchText, setSearchText] = useState('');
-  const debouncedText = useDebouncedValue(searchText.trim());
-  // With a position and no text the server would suggest the nearest villages, not large cities.
-  const query = useListPlacesQuery(
-    debouncedText ? {q: debouncedText, lat: near?.lat, lng: near?.lng} : {},
-  );
-  const places = query.data ?? [];
-
-  return (
-    <>
-      <SearchField
-        autoFocus
-        label={t('cities.search')}
-        maxLength={MAX_SEARCH_LENGTH}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      <PickerResults query={query} isEmpty={places.length === 0} emptyMessage={t('cities.empty')}>
-        <ListGroup>
-          {places.map(place => (
-            <ListRow
-              key={`${place.name},${place.lat},${place.lng}`}
-              aria-label={`${place.name}, ${place.countryCode}`}
-              leading={<Icon path={mdiMapMarkerOutline} size={20} tone="secondary" />}
-              title={place.name}
-              trailing={<Badge label={place.countryCode} />}
-              onPress={() => onSelect(place)}
-            />
-          ))}
-        </ListGroup>
-      </PickerResults>
-    </>
-  );
 }
 
 export function CityPicker({isOpen, onClose, onSelect, near}: Props) {

@@ -1,3 +1,4 @@
+import type {Place} from '../../api/schema';
 import type {Coordinates} from '../../services/types';
 
 export const RADIUS_OPTIONS_KM = [5, 10, 25, 50] as const;
@@ -14,6 +15,10 @@ export const DEFAULT_SEARCH_AREA: SearchArea = {origin: null, radiusKm: 50};
 /** Rounds to about 100 m, so that the exact position is neither stored nor sent. */
 export function createDeviceOrigin({lat, lng}: Coordinates): SearchOrigin {
   return {kind: 'device', lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3))};
+}
+
+export function createCityOrigin({name, lat, lng}: Place): SearchOrigin {
+  return {kind: 'city', name, lat, lng};
 }
 
 /** Returns the query parameters that limit a list to `area`. */

@@ -27,6 +27,7 @@ export default {
     Statistics: 'Statistics',
     CalendarImport: 'Import a calendar',
     DiscoverLocation: 'Location',
+    DiscoverCity: 'City',
     Registration: 'Register',
     NotifyAttendees: 'Notify attendees',
     NotFound: 'Page not found',

@@ -27,6 +27,7 @@ export default {
     Statistics: 'Statistika',
     CalendarImport: 'Uvoz koledarja',
     DiscoverLocation: 'Lokacija',
+    DiscoverCity: 'Kraj',
     Registration: 'Rezervacija',
     NotifyAttendees: 'Obvesti udeležence',
     NotFound: 'Te strani ni',

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CARD_PADDING} from '../../../components/Card';
@@ -10,6 +11,7 @@ import {useSavedArea} from '../../location/useSavedArea';
 export function LocationPrompt() {
   const {t} = useTranslation('discover');
   const styles = useStyles();
+  const navigation = useNavigation();
   const {area, setArea} = useSavedArea();
 
   return (
@@ -19,7 +21,11 @@ export function LocationPrompt() {
         <Text variant="secondary">{t('location.message')}</Text>
       </View>
       <View style={styles.chips}>
-        <OriginChips value={area.origin} onChange={origin => setArea({...area, origin})} />
+        <OriginChips
+          value={area.origin}
+          onChange={origin => setArea({...area, origin})}
+          onOpenCityPicker={() => navigation.navigate('DiscoverCity')}
+        />
       </View>
     </View>
   );

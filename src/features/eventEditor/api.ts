@@ -49,6 +49,14 @@ const eventEditorApi = baseApi.injectEndpoints({
       query: ({id, scope}) => ({url: getEventPath(id), method: 'DELETE', params: {scope}}),
       invalidatesTags,
     }),
+    unlistOwnTeacher: build.mutation<null, ScopedEvent & {teacherId: string}>({
+      query: ({id, scope, teacherId}) => ({
+        url: `${getEventPath(id)}/teachers/${teacherId}`,
+        method: 'DELETE',
+        params: {scope},
+      }),
+      invalidatesTags,
+    }),
     getAudience: build.query<Audience, ScopedEvent>({
       query: ({id, scope}) => ({url: `${getEventPath(id)}/audience`, params: {scope}}),
       providesTags: (_audience, _error, {id}) => [{type: 'Audience', id}],
@@ -64,5 +72,6 @@ export const {
   useCancelEventMutation,
   useCopyEventMutation,
   useDeleteEventMutation,
+  useUnlistOwnTeacherMutation,
   useGetAudienceQuery,
 } = eventEditorApi;

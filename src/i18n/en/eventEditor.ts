@@ -180,6 +180,14 @@ export default {
     keep: 'Keep draft',
     done: 'Draft deleted',
   },
+  unlistTeacher: {
+    action: 'Remove my profile',
+    title: 'Remove your profile?',
+    message: "You'll no longer be listed as a teacher here, and nobody else can add you back.",
+    confirm: 'Remove',
+    keep: 'Stay listed',
+    done: 'Your profile was removed from the event',
+  },
   noHost: {
     title: 'First, who is hosting?',
     description:

@@ -191,6 +191,15 @@ export default {
     keep: 'Obdrži osnutek',
     done: 'Osnutek je izbrisan',
   },
+  unlistTeacher: {
+    action: 'Odstrani moj profil',
+    title: 'Želiš odstraniti svoj profil?',
+    message:
+      'Tvoj profil ne bo več naveden pri tem dogodku in nihče drug ga ne bo mogel znova dodati.',
+    confirm: 'Odstrani',
+    keep: 'Naj ostane',
+    done: 'Tvoj profil je odstranjen z dogodka',
+  },
   noHost: {
     title: 'Najprej: kdo organizira?',
     description: 'Vsak dogodek pripada šoli ali učitelju. Ustvari profil in takoj lahko objaviš.',

@@ -7,7 +7,7 @@ import {mdiCheck} from '../../../theme/icons.generated';
 import {useScopePrompt, type EventSummary} from './useScopePrompt';
 
 export function useDestructiveAction(
-  action: 'cancel' | 'deleteDraft',
+  action: 'cancel' | 'deleteDraft' | 'unlistTeacher',
   sendRequest: (eventId: string, scope: SeriesScope) => Promise<unknown>,
 ) {
   const {t} = useTranslation('eventEditor');

@@ -9,6 +9,7 @@ import {
 } from '../../../theme/icons.generated';
 import {useCancelEvent} from '../../eventEditor/actions/useCancelEvent';
 import {useCopyEvent} from '../../eventEditor/actions/useCopyEvent';
+import {useUnlistTeacher} from '../../eventEditor/actions/useUnlistTeacher';
 import {useReport} from '../../moderation/useReport';
 import {useEventLinks} from '../useEventLinks';
 import {useOrganizerActions} from '../useOrganizerActions';
@@ -24,6 +25,7 @@ export function EventMenu({event, ...sheetProps}: Props) {
   const {addToCalendar, showOnMap} = useEventLinks(event, event);
   const {copyEvent} = useCopyEvent();
   const {cancelEvent, cancelSheet} = useCancelEvent();
+  const {unlistAction, unlistSheet} = useUnlistTeacher(event);
   const {reportAction, reportSheet} = useReport({type: 'event', id: event.id, name: event.title});
   const actions: SheetAction[] = [...useOrganizerActions(event)];
 
@@ -39,6 +41,9 @@ export function EventMenu({event, ...sheetProps}: Props) {
   }
   if (showOnMap) {
     actions.push({label: t('showOnMap'), icon: mdiMapOutline, onPress: showOnMap});
+  }
+  if (unlistAction) {
+    actions.push(unlistAction);
   }
   if (event.canEdit && event.status === 'published' && event.registrationState !== 'ended') {
     actions.push({
@@ -56,6 +61,7 @@ export function EventMenu({event, ...sheetProps}: Props) {
     <>
       <ActionSheet {...sheetProps} title={event.title} actions={actions} />
       {cancelSheet}
+      {unlistSheet}
       {reportSheet}
     </>
   );

@@ -44,6 +44,22 @@ describe('registration states', () => {
 
     expect(await screen.findByRole('button', {name: 'Register'})).toBeEnabled();
   });
+
+  it.each([
+    ['regClosesAt', 'open', 'closed', 'Registration closed'],
+    ['startAt', 'full', 'closed', 'Registration closed'],
+    ['endAt', 'closed', 'ended', 'Event has ended'],
+  ])('when %s arrives, changes from %s to %s', async (field, state, nextState, name) => {
+    const {api, event} = await renderEventDetail({
+      registrationState: state,
+      [field]: '2027-01-09T18:05:00+01:00',
+    });
+    api.setResponse('GET /events/:id', {...event, registrationState: nextState});
+
+    await advanceClock(60_000);
+
+    expect(await screen.findByRole('button', {name})).toBeDisabled();
+  });
 });
 
 describe('opening the sheet', () => {

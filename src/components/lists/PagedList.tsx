@@ -1,6 +1,7 @@
 import type {ReactElement, Ref} from 'react';
 import {FlatList, Keyboard, StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme/tokens';
 import {useContentStyle} from '../useContentStyle';
@@ -45,6 +46,8 @@ export function PagedList<Item, Row extends {key: string}>(props: Props<Item, Ro
   const refreshControl = useRefreshControl(query, props.onRefresh);
   const hasResponse = getVisiblePages(props) !== undefined;
   const isStale = hasResponse && !query.currentData;
+
+  useRefetchOnReturn(query);
 
   return (
     <FlatList

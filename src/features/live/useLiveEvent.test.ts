@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {buildEventCard, buildList} from '../../../test/builders';
 import {advanceClock} from '../../../test/clock';
 import {pressButton} from '../../../test/press';
 import {renderEventDetail} from '../../../test/renderEventDetail';
@@ -60,4 +61,15 @@ it('watches the event only while its screen is open', async () => {
   await pressButton('Back');
 
   expect(services.socket.getWatchedEventIds()).toEqual([]);
+});
+
+it('shows an update in the list beneath after going back', async () => {
+  const routes = {'GET /events': buildList([buildEventCard()])};
+  const {api, services} = await renderEventDetail({}, {routes});
+  api.setResponse('GET /events', buildList([buildEventCard({title: 'Balboa clinic'})]));
+  await services.socket.receiveMessage(update);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Balboa clinic')).toBeVisible();
 });

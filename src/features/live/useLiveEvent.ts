@@ -16,6 +16,26 @@ function refetchEvent(eventId: string): AppThunk {
   };
 }
 
+/** If the event changes, reloads the lists that show it once, when the calling screen closes. */
+function useDeferredListRefresh(eventId: string) {
+  const {socket} = useServices();
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    let hasChanged = false;
+    const unsubscribe = socket.onMessage(message => {
+      hasChanged ||= message.type === 'event_updated' && message.eventId === eventId;
+    });
+    return () => {
+      unsubscribe();
+      if (hasChanged) {
+        const {invalidateTags} = eventsApi.util;
+        dispatch(invalidateTags([{type: 'Event', id: eventId}, 'ManagedEvents', 'Statistics']));
+      }
+    };
+  }, [dispatch, eventId, socket]);
+}
+
 /** Keeps the event and its attendees current while the calling screen is mounted. */
 export function useLiveEvent(eventId: string) {
   const {socket} = useServices();
@@ -24,4 +44,5 @@ export function useLiveEvent(eventId: string) {
 
   useEffect(() => socket.watchEvent(eventId), [eventId, socket]);
   useLiveRefresh({type: 'event_updated', eventId}, refreshEvent);
+  useDeferredListRefresh(eventId);
 }

@@ -15,7 +15,7 @@ import {
 /** The `near` value for "Near me". A link never holds the position of the device. */
 export const NEAR_DEVICE = 'me';
 
-const MAX_TEACHER_COUNT = 20;
+export const MAX_TEACHER_COUNT = 20;
 const COORDINATES_PATTERN = /^(-?\d+(?:\.\d+)?),(-?\d+(?:\.\d+)?)$/;
 const DATE_RANGE_PATTERN = /^(\d{4}-\d\d-\d\d)\.\.(\d{4}-\d\d-\d\d)$/;
 

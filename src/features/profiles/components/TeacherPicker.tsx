@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
+import {getFieldErrorMessage} from '../../../api/errorMessages';
 import {flattenPages} from '../../../api/pagination';
 import type {ProfileCard} from '../../../api/schema';
 import {Button} from '../../../components/Button';
@@ -14,6 +15,7 @@ import {ModalSheet} from '../../../components/ModalSheet';
 import {QueryErrorState} from '../../../components/QueryErrorState';
 import {SearchField} from '../../../components/SearchField';
 import {Spinner} from '../../../components/Spinner';
+import {useToast} from '../../../components/useToast';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import type {Coordinates} from '../../../services/types';
 import {mdiCheckboxBlankOutline, mdiCheckboxMarked} from '../../../theme/icons.generated';
@@ -28,6 +30,8 @@ interface ListProps {
   onChange: (teachers: ProfileCard[]) => void;
   /** A selected teacher that cannot be deselected. */
   lockedId?: string;
+  /** A selection beyond this count is refused with a toast. */
+  maxCount?: number;
   /** Lists the nearest teachers first. */
   origin?: Coordinates | null;
 }
@@ -53,8 +57,9 @@ export function TeacherPicker({isOpen, onClose, ...listProps}: Props) {
   );
 }
 
-function TeacherList({value, onChange, lockedId, origin}: ListProps) {
+function TeacherList({value, onChange, lockedId, maxCount = Infinity, origin}: ListProps) {
   const {t} = useTranslation(['profiles', 'common']);
+  const showToast = useToast();
   const [text, setText] = useState('');
   const q = useDebouncedValue(text.trim()) || undefined;
   const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} =
@@ -63,7 +68,13 @@ function TeacherList({value, onChange, lockedId, origin}: ListProps) {
 
   function toggleTeacher(teacher: ProfileCard) {
     const otherTeachers = value.filter(({id}) => id !== teacher.id);
-    onChange(otherTeachers.length < value.length ? otherTeachers : [...value, teacher]);
+    if (otherTeachers.length < value.length) {
+      onChange(otherTeachers);
+    } else if (value.length < maxCount) {
+      onChange([...value, teacher]);
+    } else {
+      showToast({message: getFieldErrorMessage({code: 'too_many', limit: maxCount})});
+    }
   }
 
   function renderTeacher({item: teacher}: {item: ProfileCard}) {

@@ -7,6 +7,7 @@ import {mdiAccountSearchOutline} from '../../../theme/icons.generated';
 import {addLocalDays, getToday} from '../../../utils/wallClock';
 import {TeacherPicker} from '../../profiles/components/TeacherPicker';
 import {DATE_PRESETS, EVENT_TYPES, LEVELS, type SearchFilters} from '../searchFilters';
+import {MAX_TEACHER_COUNT} from '../searchParams';
 import {ChipField} from './ChipField';
 
 interface Props {
@@ -64,6 +65,7 @@ export function EventFilterFields({filters, teachers, onChange}: Props) {
         onClose={() => setIsTeacherPickerOpen(false)}
         origin={filters.area.origin}
         value={teachers}
+        maxCount={MAX_TEACHER_COUNT}
         onChange={selection => onChange({teacherIds: selection.map(({id}) => id)})}
       />
     </>

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {ljubljanaCoordinates} from '../../../../test/builders';
+import {buildProfile, ljubljanaCoordinates} from '../../../../test/builders';
 import {pressButton, pressControl} from '../../../../test/press';
 import {renderSearch} from '../../../../test/renderSearch';
 
@@ -86,6 +86,18 @@ it('filters by a teacher', async () => {
   await pressControl('checkbox', /Nika Zupan/);
 
   expect(getLastParams().teacherId).toEqual(['teacher-1']);
+});
+
+it('names the limit when a 21st teacher is chosen', async () => {
+  const teacherIds = Array.from({length: 20}, (_, index) => `selected-${index}`);
+  const getTeacher = ({path}) => buildProfile({id: path.split('/').at(-1), kind: 'teacher'});
+  await renderSearch(`?teacher=${teacherIds}`, {routes: {'GET /teachers/:id': getTeacher}});
+  await pressButton(/^Filters/);
+  await pressButton(/^Teacher: /);
+
+  await pressControl('checkbox', /Nika Zupan/);
+
+  expect(screen.getByText('Choose at most 20.')).toBeVisible();
 });
 
 it('filters teachers by role', async () => {

@@ -3,6 +3,7 @@ import {buildList, buildProfileCard, buildUser} from '../builders';
 import {safeAreaInsets} from '../fakes/SafeArea';
 import {pressButton} from '../press';
 import {renderApp} from '../renderApp';
+import {renderAttendees} from '../renderAttendees';
 import {renderEventDetail} from '../renderEventDetail';
 import {sumAncestorPadding} from './layout';
 
@@ -56,4 +57,10 @@ it('ends a list without a bar below it above the home indicator', async () => {
   });
 
   expectAboveHomeIndicator(await screen.findByText(profile.name));
+});
+
+it('ends the attendee list above the home indicator when it has no action bar', async () => {
+  await renderAttendees({event: {status: 'draft'}});
+
+  expectAboveHomeIndicator(await screen.findByLabelText('Find a name'));
 });

@@ -1,6 +1,7 @@
 import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {EventDetail, Registration} from '../../../api/schema';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
@@ -31,6 +32,7 @@ interface Props {
 export function AttendeeList({event, registrations, query}: Props) {
   const {t} = useTranslation('attendees');
   const contentStyle = useContentStyle();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const refreshControl = useRefreshControl(query);
   const isOnline = useIsOnline();
   const {hasCheckedIn, setCheckIn} = useCheckIns();
@@ -110,7 +112,7 @@ export function AttendeeList({event, registrations, query}: Props) {
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={[contentStyle, styles.content]}
+        contentContainerStyle={[contentStyle, styles.content, {paddingBottom}]}
       />
       {menu && (
         <AttendeeMenu
@@ -124,6 +126,6 @@ export function AttendeeList({event, registrations, query}: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.xl},
+  content: {flexGrow: 1, paddingTop: spacing.xs},
   header: {gap: spacing.md},
 });

@@ -66,7 +66,7 @@ export function Sidebar({currentRouteName}: {currentRouteName?: string}) {
         <Button
           label={t('screen.NewEvent')}
           icon={mdiPlus}
-          onPress={() => navigation.navigate('NewEvent')}
+          onPress={() => navigation.navigate('NewEvent', undefined, {pop: true, merge: true})}
         />
       </View>
     </ScrollView>

@@ -55,7 +55,8 @@ export type StackParamList = {
   NewProfile: {kind: ProfileKind};
   EditProfile: {kind: ProfileKind; profileId: string};
   Team: {schoolId: string};
-  NewEvent: {hostId?: string} | undefined;
+  /** The editor sets `draftId` on its first save, so that a reload reopens that draft. */
+  NewEvent: {hostId?: string; draftId?: string} | undefined;
   EditEvent: {eventId: string; step?: string};
   Attendees: {eventId: string};
   NotifyAttendees: {eventId: string};

@@ -47,12 +47,7 @@ export function DiscoverScreen({navigation}: TabScreenProps<'Discover'>) {
     onPress: openLocationSheet,
   };
   const newProfiles =
-    profiles.length > 0 && filter === 'all' ? (
-      <NewProfiles
-        profiles={profiles}
-        onSeeAll={() => navigation.navigate('Search', {segment: 'schools'})}
-      />
-    ) : undefined;
+    profiles.length > 0 && filter === 'all' ? <NewProfiles profiles={profiles} /> : undefined;
 
   const emptyState = isAreaEmpty ? (
     <View style={styles.emptyArea}>

@@ -36,7 +36,7 @@ export function EventDetailScreen({navigation, route}: ScreenProps<'EventDetail'
         key={eventId}
         event={event}
         detail={detail}
-        fallback={error ? <QueryErrorState {...errorProps} /> : <EventDetailSkeleton />}
+        errorState={error ? <QueryErrorState {...errorProps} /> : undefined}
         refreshControl={refreshControl}
         onBack={navigation.goBack}
       />

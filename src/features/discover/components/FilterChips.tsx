@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Chip} from '../../../components/Chip';
@@ -12,7 +13,7 @@ interface Props {
   onChange: (filter: DiscoverFilter) => void;
 }
 
-export function FilterChips({value, onChange}: Props) {
+export const FilterChips = memo(function FilterChipsView({value, onChange}: Props) {
   const {t} = useTranslation(['discover', 'common']);
   const options = [
     ...PERIOD_FILTERS.map(filter => ({filter, label: t(`filter.${filter}`)})),
@@ -35,7 +36,7 @@ export function FilterChips({value, onChange}: Props) {
       </ChipRow>
     </ScreenContent>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: {paddingBottom: spacing.sm},

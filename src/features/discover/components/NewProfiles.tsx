@@ -1,8 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {ProfileCard} from '../../../api/schema';
 import {CardRow} from '../../../components/lists/CardRow';
 import {SectionHeader} from '../../../components/SectionHeader';
+import type {TabScreenProps} from '../../../navigation/routes';
 import {spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {ProfileLink} from '../../catalog/ProfileLink';
@@ -10,20 +13,17 @@ import {ProfileLink} from '../../catalog/ProfileLink';
 const PHONE_PROFILE_COUNT = 10;
 const DESKTOP_PROFILE_COUNT = 4;
 
-interface Props {
-  profiles: ProfileCard[];
-  onSeeAll: () => void;
-}
-
-export function NewProfiles({profiles, onSeeAll}: Props) {
+export const NewProfiles = memo(function NewProfilesView({profiles}: {profiles: ProfileCard[]}) {
   const {t} = useTranslation(['discover', 'common']);
   const isDesktop = useIsDesktop();
+  const navigation = useNavigation<TabScreenProps<'Discover'>['navigation']>();
+  const openSchools = () => navigation.navigate('Search', {segment: 'schools'});
 
   return (
     <View>
       <SectionHeader
         title={t('newProfiles')}
-        action={{label: t('common:seeAll'), onPress: onSeeAll}}
+        action={{label: t('common:seeAll'), onPress: openSchools}}
         style={styles.header}
       />
       {isDesktop ? (
@@ -46,7 +46,7 @@ export function NewProfiles({profiles, onSeeAll}: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {paddingBottom: 10},

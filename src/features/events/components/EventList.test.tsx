@@ -89,10 +89,10 @@ it('renders only the card whose star is pressed', async () => {
   await renderList(buildList([clinic, milonga]));
   await screen.findAllByText('Lindy hop');
   // A card formats its start time on every render.
-  const formatTime = jest.spyOn(getFormatters('en'), 'formatTime');
+  const formatStartTime = jest.spyOn(getFormatters('en'), 'formatStartTime');
 
   await pressControl('checkbox', 'Follow Milonga');
   await advanceClock(100);
 
-  expect(formatTime.mock.calls).toEqual([[milonga.startAt]]);
+  expect(formatStartTime.mock.calls).toEqual([[milonga.startAt]]);
 });

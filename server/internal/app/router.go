@@ -39,7 +39,8 @@ func (a *App) buildRouter() (http.Handler, error) {
 	}
 	router.NoRoute(fallbackHandler)
 
-	strictHandler := api.NewStrictHandlerWithOptions(operations, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
+	operationMiddleware := []api.StrictMiddlewareFunc{copyContext, middleware.ReauthenticateAfterFailure(a.authenticator)}
+	strictHandler := api.NewStrictHandlerWithOptions(operations, operationMiddleware, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  middleware.WriteBindingError,
 		HandlerErrorFunc:         middleware.WriteError,
 		ResponseErrorHandlerFunc: middleware.WriteError,

@@ -29,6 +29,8 @@ export async function renderEditor(path: string, routes = {}) {
   // RTK Query notifies its subscribers on a timer, and one request here depends on another.
   await advanceClock(100);
   await advanceClock(100);
+  // Publish is disabled for the interval of a double tap.
+  await advanceClock(500);
   return context;
 }
 

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Animated, Pressable, StyleSheet} from 'react-native';
+import {useIsWithinDoubleTap} from '../hooks/useIsWithinDoubleTap';
 import {createThemedStyles} from '../theme/createThemedStyles';
 
 interface Props {
@@ -12,6 +13,7 @@ interface Props {
 export function Backdrop({opacity, isAccessible = false, onPress}: Props) {
   const {t} = useTranslation('common');
   const styles = useStyles();
+  const isWithinDoubleTap = useIsWithinDoubleTap();
 
   return (
     <Animated.View aria-hidden={!isAccessible} style={[styles.backdrop, {opacity}]}>
@@ -19,6 +21,7 @@ export function Backdrop({opacity, isAccessible = false, onPress}: Props) {
         role="button"
         aria-label={t('close')}
         tabIndex={isAccessible ? 0 : -1}
+        disabled={isWithinDoubleTap}
         onPress={() => onPress()}
         style={styles.button}
       />

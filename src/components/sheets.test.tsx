@@ -60,14 +60,25 @@ const pressHardwareBack = () => emitDeviceEvent('hardwareBackPress');
 describe('Sheet', () => {
   it('closes when the backdrop is pressed', async () => {
     const {onClose} = renderSheet();
+    await advanceClock(500);
 
     await pressButtonAndWait('Close');
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
+  it('stays open when the second tap of a double tap hits the backdrop', async () => {
+    const {onClose} = renderSheet();
+    await advanceClock(100);
+
+    await pressButtonAndWait('Close');
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
   it('stays open when canClose resolves to false', async () => {
     const {onClose} = renderSheet({canClose: async () => false});
+    await advanceClock(500);
 
     await pressButtonAndWait('Close');
 

@@ -37,6 +37,7 @@ async function pickInstant(instant) {
 async function dismissPicker() {
   if (Platform.OS === 'ios') {
     await selectInIosSheet(Date.parse('2027-02-01T00:00Z'));
+    await advanceClock(500);
     await pressButton('Close');
   } else {
     nativeModules.RNCDatePicker.open.mockResolvedValue({action: 'dismissedAction'});

@@ -102,6 +102,7 @@ it('sends the message after an expired session is renewed', async () => {
 
 it('asks before discarding typed text', async () => {
   await writeMessage('Hall 2');
+  await advanceClock(500);
 
   await pressButton('Close');
 

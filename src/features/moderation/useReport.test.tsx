@@ -60,6 +60,7 @@ it('retries a failed report with the same id and text', async () => {
 
 it('keeps the comment when the sheet is dismissed', async () => {
   await renderFilledReport();
+  await advanceClock(500);
   await pressButton('Close');
   await advanceClock(1000);
 

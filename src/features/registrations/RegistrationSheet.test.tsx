@@ -79,6 +79,7 @@ describe('form', () => {
   it('asks before discarding typed text', async () => {
     await openSheet();
     await userEvent.paste(screen.getByLabelText("Partner's name (optional)"), 'Žiga');
+    await advanceClock(500);
 
     await pressButton('Close');
 

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {ActionBar} from '../../../components/ActionBar';
 import {Button, type ButtonProps} from '../../../components/Button';
 import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useIsWithinDoubleTap} from '../../../hooks/useIsWithinDoubleTap';
 import {mdiArrowRight} from '../../../theme/icons.generated';
 import {spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
@@ -24,6 +25,7 @@ function useFooterActions({editorSteps, submission, isDraft}: Props): {
   const {t} = useTranslation(['eventEditor', 'common']);
   const isOnline = useIsOnline();
   const {step, index, isSequential, openStep, openPreviousStep} = editorSteps;
+  const isWithinDoubleTap = useIsWithinDoubleTap(step);
 
   const createSubmitAction = (intent: 'save' | 'publish', label: string) => ({
     label,
@@ -41,7 +43,7 @@ function useFooterActions({editorSteps, submission, isDraft}: Props): {
   }
   if (step === 'review') {
     return {
-      main: createSubmitAction('publish', t('publish.action')),
+      main: {...createSubmitAction('publish', t('publish.action')), isDisabled: isWithinDoubleTap},
       leading: createSubmitAction('save', t('review.saveDraft')),
     };
   }

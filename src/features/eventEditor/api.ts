@@ -1,7 +1,7 @@
 import {baseApi} from '../../api/baseApi';
 import type {Audience, EventDetail, EventInput, EventUpdate, SeriesScope} from '../../api/schema';
 import type {TagType} from '../../api/tags';
-import {getEventPath} from '../events/api';
+import {eventsApi, getEventPath} from '../events/api';
 
 type ScopedEvent = {id: string; scope: SeriesScope};
 
@@ -27,6 +27,13 @@ const eventEditorApi = baseApi.injectEndpoints({
     }),
     publishEvent: build.mutation<EventDetail, string>({
       query: id => ({url: `${getEventPath(id)}/publish`, method: 'POST'}),
+      // Event detail opens next, and would show the cached draft until its refetch completes.
+      async onQueryStarted(id, {dispatch, queryFulfilled}) {
+        const result = await queryFulfilled.catch(() => undefined);
+        if (result) {
+          dispatch(eventsApi.util.updateQueryData('getEvent', id, () => result.data));
+        }
+      },
       invalidatesTags,
     }),
     cancelEvent: build.mutation<EventDetail, ScopedEvent>({

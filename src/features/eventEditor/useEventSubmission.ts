@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '../../api/apiError';
 import type {EventDetail} from '../../api/schema';
+import {useConfirm} from '../../components/useConfirm';
 import {useToast} from '../../components/useToast';
 import {isOpenedFromDetail} from '../../forms/isOpenedFromDetail';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -17,6 +18,7 @@ import {applySaveError} from './form/applySaveError';
 import {hasNotifiedChange} from './form/eventInput';
 import {eventSchema} from './form/eventSchema';
 import type {EventValues} from './form/eventValues';
+import {isBeforeToday} from './form/schedule';
 import {listInvalidFields} from './form/stepFields';
 import {replaceValues, type EventForm} from './form/useEventForm';
 import type {EditorSteps} from './useEditorSteps';
@@ -46,6 +48,7 @@ export function useEventSubmission({
 }: Options) {
   const {t} = useTranslation(['eventEditor', 'common']);
   const navigation = useNavigation();
+  const confirm = useConfirm();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const ensureOnline = useEnsureOnline();
@@ -84,7 +87,22 @@ export function useEventSubmission({
     }
   }
 
+  /** A copy keeps the dates of its source, and publishing cannot be undone. */
+  function confirmPastStart() {
+    return confirm({
+      title: t('pastStart.title'),
+      message: t('pastStart.message'),
+      confirmLabel: t('pastStart.confirm'),
+      cancelLabel: t('pastStart.changeDate'),
+      isDestructive: true,
+    });
+  }
+
   async function submitDraft(values: EventValues, intent: Intent) {
+    if (intent === 'publish' && isBeforeToday(values.startAt) && !(await confirmPastStart())) {
+      await editorSteps.openStep('when');
+      return;
+    }
     // The date preview shows a draft series as a whole, so a draft edit applies to all of it.
     const isSaved =
       (savedEvent !== undefined && !isDirty) ||

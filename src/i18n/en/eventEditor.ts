@@ -163,6 +163,12 @@ export default {
     done: 'Changes saved',
   },
   publish: {action: 'Publish', done: 'Event published', seriesDone: 'All dates published'},
+  pastStart: {
+    title: 'Publish with a past date?',
+    message: "Dancers can't find an event that has ended, and a published event can't be deleted.",
+    confirm: 'Publish anyway',
+    changeDate: 'Change date',
+  },
   copy: {action: 'Copy event', done: 'Copied to a new draft'},
   cancel: {
     action: 'Cancel event',

@@ -174,6 +174,12 @@ export default {
     done: 'Dogodek je objavljen',
     seriesDone: 'Vsi termini so objavljeni',
   },
+  pastStart: {
+    title: 'Želiš objaviti s preteklim datumom?',
+    message: 'Končanega dogodka plesalci ne najdejo, objavljenega pa ni mogoče izbrisati.',
+    confirm: 'Vseeno objavi',
+    changeDate: 'Spremeni datum',
+  },
   copy: {action: 'Kopiraj dogodek', done: 'Kopirano v nov osnutek'},
   cancel: {
     action: 'Odpovej dogodek',

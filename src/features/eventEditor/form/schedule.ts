@@ -4,6 +4,7 @@ import {
   countWallClockMinutes,
   getLocalDate,
   getTimeOfDay,
+  getToday,
 } from '../../../utils/wallClock';
 
 // The server accepts the years 2000 to 2199.
@@ -17,6 +18,10 @@ export function isCompleteTime(time: string): boolean {
 export function splitTime(value: string): {date: string; timeOfDay: string} {
   const [date = '', timeOfDay = ''] = value.split('T');
   return {date, timeOfDay};
+}
+
+export function isBeforeToday(time: string): boolean {
+  return getLocalDate(time) < getToday();
 }
 
 /** Returns `time` at the same offset from `newStart` as it had from `oldStart`. */

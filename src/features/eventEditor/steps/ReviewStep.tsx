@@ -10,7 +10,7 @@ import {
   mdiTextBoxOutline,
   mdiTicketConfirmationOutline,
 } from '../../../theme/icons.generated';
-import {getLocalDate, getToday} from '../../../utils/wallClock';
+import {isBeforeToday} from '../form/schedule';
 import type {Step} from '../form/stepFields';
 import {useEventValues} from '../form/useEventValues';
 import {useStepSummaries} from './useStepSummaries';
@@ -35,7 +35,7 @@ export function ReviewStep({isDraft, publishedRecurrence, onOpenStep}: Props) {
 
   return (
     <>
-      {isDraft && getLocalDate(values.startAt) < getToday() && (
+      {isDraft && isBeforeToday(values.startAt) && (
         <Banner
           tone="warning"
           icon={mdiAlertOutline}

@@ -112,3 +112,24 @@ test('a weekly class is published by keyboard alone @desktop', async ({api, open
     remainingCapacity: 16,
   });
 });
+
+test('a new event survives a reload once its draft is saved', async ({api, openApp}) => {
+  const page = await openAsOrganizer({api, openApp}, '/organizer/events/new');
+  await fillField(page, 'Title', 'Balboa basics');
+  await pressButton(page, 'Save draft');
+  await expectText(page, 'Draft saved');
+
+  await page.reload();
+
+  await expectText(page, 'Balboa basics');
+});
+
+test('the sidebar returns to a new event that is being typed @desktop', async ({api, openApp}) => {
+  const page = await openAsOrganizer({api, openApp}, '/organizer/events/new');
+  await fillField(page, 'Title', 'Balboa basics');
+  await pressButton(page, 'Statistics');
+
+  await pressButton(page, 'New event');
+
+  await expect(page.getByRole('textbox', {name: 'Title'})).toHaveValue('Balboa basics');
+});

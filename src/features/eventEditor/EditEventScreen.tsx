@@ -25,7 +25,7 @@ export function EditEventScreen({route}: ScreenProps<'EditEvent'>) {
   );
 }
 
-function SavedEventEditor({eventId, step}: StackParamList['EditEvent']) {
+export function SavedEventEditor({eventId, step}: StackParamList['EditEvent']) {
   const {t} = useTranslation('eventEditor');
   const query = useGetEventQuery(eventId, {refetchOnMountOrArgChange: true});
   const event = useInitialData(query);

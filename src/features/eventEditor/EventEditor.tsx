@@ -32,9 +32,10 @@ interface Props {
   /** Absent for a new event, as is `initialStep`. */
   initialEvent?: EventDetail;
   initialStep?: Step;
+  onDraftCreated?: (draftId: string) => void;
 }
 
-export function EventEditor({defaultValues, initialEvent, initialStep}: Props) {
+export function EventEditor({defaultValues, initialEvent, initialStep, onDraftCreated}: Props) {
   const {t} = useTranslation('eventEditor');
   const navigation = useNavigation();
   const isDesktop = useIsDesktop();
@@ -45,6 +46,7 @@ export function EventEditor({defaultValues, initialEvent, initialStep}: Props) {
   const {eventId, savedEvent, conflict, saveValues, acceptTheirChanges} = useSavedEvent(
     form,
     initialEvent,
+    onDraftCreated,
   );
   const submission = useEventSubmission({
     form,

@@ -1,16 +1,34 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../navigation/routes';
+import {OrganizerGate} from '../organizer/OrganizerGate';
 import {HostGate} from './components/HostGate';
+import {SavedEventEditor} from './EditEventScreen';
 import {EventEditor} from './EventEditor';
 import {createDefaultValues} from './form/eventValues';
 
-export function NewEventScreen({route}: ScreenProps<'NewEvent'>) {
+export function NewEventScreen({navigation, route}: ScreenProps<'NewEvent'>) {
   const {t} = useTranslation('eventEditor');
+  // The editor that sets `draftId` stays mounted, so only the initial value selects a saved draft.
+  const [initialDraftId] = useState(route.params?.draftId);
+
+  if (initialDraftId) {
+    return (
+      <OrganizerGate>
+        <SavedEventEditor eventId={initialDraftId} />
+      </OrganizerGate>
+    );
+  }
   return (
     <HostGate
       title={t('newTitle')}
       hostId={route.params?.hostId}
-      renderContent={host => <EventEditor defaultValues={createDefaultValues(host)} />}
+      renderContent={host => (
+        <EventEditor
+          defaultValues={createDefaultValues(host)}
+          onDraftCreated={draftId => navigation.setParams({draftId})}
+        />
+      )}
     />
   );
 }

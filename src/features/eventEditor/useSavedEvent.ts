@@ -10,7 +10,11 @@ import {copyGroups, listChangedGroups, type MergeResult} from './form/mergeValue
 import {rebaseForm, replaceValues, type EventForm} from './form/useEventForm';
 
 /** Tracks the stored version that the form is based on, and writes the form to the server. */
-export function useSavedEvent(form: EventForm, initialEvent?: EventDetail) {
+export function useSavedEvent(
+  form: EventForm,
+  initialEvent?: EventDetail,
+  onDraftCreated?: (draftId: string) => void,
+) {
   const [savedEvent, setSavedEvent] = useState(initialEvent);
   const [conflict, setConflict] = useState<MergeResult>();
   const {clientId, recordAttempt} = useClientId();
@@ -26,6 +30,7 @@ export function useSavedEvent(form: EventForm, initialEvent?: EventDetail) {
     const input = toEventInput(values);
     const {hasInputChanged} = recordAttempt(input);
     const draft = await createEvent({...input, id: clientId}).unwrap();
+    onDraftCreated?.(draft.id);
     return hasInputChanged ? sendUpdate(draft, values, 'following') : draft;
   }
 

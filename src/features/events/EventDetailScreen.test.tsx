@@ -112,6 +112,7 @@ describe('content', () => {
   it.each([
     [{}, []],
     [{canEdit: true}, ['Edit', 'Notify']],
+    [{canEdit: true, status: 'cancelled'}, ['Notify']],
     [{canEdit: true, canViewAttendees: true}, ['Edit', 'Attendees', 'Notify']],
   ])('with the permissions %j has the organizer actions %j', async (permissions, expectedNames) => {
     await renderEventDetail(permissions);

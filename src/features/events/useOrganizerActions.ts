@@ -18,7 +18,7 @@ export function useOrganizerActions(
   const isDraft = status === 'draft';
 
   const screens = [
-    {name: 'EditEvent', icon: mdiPencilOutline, isAllowed: canEdit},
+    {name: 'EditEvent', icon: mdiPencilOutline, isAllowed: canEdit && status !== 'cancelled'},
     {name: 'Attendees', icon: mdiAccountGroupOutline, isAllowed: canViewAttendees && !isDraft},
     {name: 'NotifyAttendees', icon: mdiBullhornOutline, isAllowed: canEdit && !isDraft},
   ] as const;

@@ -31,6 +31,13 @@ it('leads a user without profiles to the school editor', async () => {
   expect(await screen.findByLabelText('School name')).toBeVisible();
 });
 
+it('shows no start time for an all-day event', async () => {
+  const schedule = {startAt: '2027-01-16T00:00:00+01:00', endAt: '2027-01-17T00:00:00+01:00'};
+  await renderOrganizerArea({events: [buildManagedEvent(schedule)]});
+
+  expect(await screen.findByText('Sat 16 Jan, All day')).toBeVisible();
+});
+
 it('asks which kind a new profile is', async () => {
   await renderOrganizerArea();
 

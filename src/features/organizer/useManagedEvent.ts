@@ -3,12 +3,12 @@ import type {EventCard} from '../../api/schema';
 import {useFormatters} from '../../i18n/formatters';
 
 /** Returns the start as `Today, 19:00`, and the press handler of a row: a draft opens in the editor. */
-export function useManagedEvent({id: eventId, status, startAt}: EventCard) {
+export function useManagedEvent({id: eventId, status, startAt, endAt}: EventCard) {
   const navigation = useNavigation();
-  const {formatRelativeDay, formatTime} = useFormatters();
+  const {formatRelativeDay, formatStartTime} = useFormatters();
 
   return {
-    startLabel: `${formatRelativeDay(startAt)}, ${formatTime(startAt)}`,
+    startLabel: `${formatRelativeDay(startAt)}, ${formatStartTime(startAt, endAt)}`,
     openEvent: () =>
       navigation.navigate(status === 'draft' ? 'EditEvent' : 'EventDetail', {eventId}),
   };

@@ -18,7 +18,7 @@ export interface PagedListProps<Item, Row> {
   header?: ReactElement;
   /** While `query` loads new arguments, dims the previous results instead of showing skeletons. */
   keepsPreviousResults?: boolean;
-  /** Called on pull to refresh, to reload what the list shows besides the items of `query`. */
+  /** Called on each refresh, to reload what the list shows besides the items of `query`. */
   onRefresh?: () => void;
   contentContainerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<FlatList<Row>>;
@@ -47,7 +47,7 @@ export function PagedList<Item, Row extends {key: string}>(props: Props<Item, Ro
   const hasResponse = getVisiblePages(props) !== undefined;
   const isStale = hasResponse && !query.currentData;
 
-  useRefetchOnReturn(query);
+  useRefetchOnReturn(query, props.onRefresh);
 
   return (
     <FlatList

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
@@ -23,6 +24,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation('auth');
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
+  const isFocused = useIsFocused();
   const isComplete = useAppSelector(selectIsSignInComplete);
   const isSessionExpired = useAppSelector(selectAccountId) !== null && !user;
   const pendingActionRef = usePendingActionRef();
@@ -34,10 +36,11 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   }
 
   useEffect(() => {
-    if (isComplete) {
+    // The sidebar can cover this screen with others, and `goBack` always closes the top one.
+    if (isComplete && isFocused) {
       navigation.goBack();
     }
-  }, [isComplete, navigation]);
+  }, [isComplete, isFocused, navigation]);
 
   useEffect(
     () => () => {

@@ -13,12 +13,17 @@ export function expectText(page, text) {
   return expect(page.getByText(text, {exact: true}).filter({visible: true}).first()).toBeVisible();
 }
 
-/** Completes the open sign-in screen for a new account. `readCode` returns the mailed code. */
-export async function signUp(page, {email, displayName, readCode}) {
+/** Completes the open sign-in screen for an existing account. `readCode` returns the mailed code. */
+export async function signIn(page, {email, readCode}) {
   await fillField(page, 'E-mail address', email);
   await pressButton(page, 'Send code');
   await expectText(page, 'Check your e-mail');
   await fillField(page, 'One-time code', await readCode(email));
+}
+
+/** Completes the open sign-in screen for a new account. */
+export async function signUp(page, {displayName, ...account}) {
+  await signIn(page, account);
   await fillField(page, 'Your name', displayName);
   await page.keyboard.press('Enter');
 }

@@ -2,10 +2,13 @@ package calendar
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
+	"net/http"
 
 	"korak/server/api"
+	"korak/server/internal/apperror"
 	"korak/server/internal/database"
 	"korak/server/internal/event"
 	"korak/server/internal/optional"
@@ -22,8 +25,11 @@ func (h *Handler) ImportCalendar(ctx context.Context, request api.ImportCalendar
 		return nil, err
 	}
 	file, err := io.ReadAll(request.Body)
+	if sizeError, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return nil, sizeError
+	}
 	if err != nil {
-		return nil, fmt.Errorf("read calendar file: %w", err)
+		return nil, apperror.BadRequest(api.ErrorCodeInvalidCalendar, "the request body is incomplete")
 	}
 	plan, err := h.planImport(ctx, file, defaults)
 	if err != nil {

@@ -3,9 +3,11 @@ package reliability_test
 import (
 	"encoding/json"
 	"fmt"
+	"io"
 	"net/http"
 	"slices"
 	"testing"
+	"testing/iotest"
 
 	"github.com/stretchr/testify/assert"
 
@@ -86,5 +88,16 @@ func TestTruncatedBodyIsNoServerError(t *testing.T) {
 		for length := 0; length < len(body); length += 7 {
 			assertNoServerError(t, user.SendRequest(valid.buildHTTPRequest(contentType, body[:length])), fmt.Sprintf("first %d bytes", length))
 		}
+	})
+}
+
+func TestInterruptedBodyIsNoServerError(t *testing.T) {
+	t.Parallel()
+	fixture := newFixture(t)
+	fixture.runForEachOperation(t, func(t *testing.T, valid operationRequest) {
+		request := valid.buildHTTPRequest(valid.encodeBody(t))
+		request.Body = io.NopCloser(io.MultiReader(io.LimitReader(request.Body, request.ContentLength/2), iotest.ErrReader(io.ErrUnexpectedEOF)))
+
+		assertNoServerError(t, fixture.startServer(t).SendRequest(request), "interrupted body")
 	})
 }

@@ -44,6 +44,13 @@ func TestMissingFieldIsNamed(t *testing.T) {
 	response.RequireFieldError("email", api.FieldErrorCodeRequired)
 }
 
+func TestNullIsNamedAsTheCause(t *testing.T) {
+	t.Parallel()
+	response := apitest.NewServer(t).NewGuest().Post("/auth/codes", map[string]any{"email": nil})
+
+	assert.Equal(t, "email must not be null", response.RequireError(http.StatusBadRequest, api.ErrorCodeValidationFailed).Message)
+}
+
 func TestQueryViolationNamesTheLimit(t *testing.T) {
 	t.Parallel()
 	response := apitest.NewServer(t).NewGuest().Get("/events?page=501")

@@ -27,7 +27,9 @@ func describeViolation(parameterName string, err error) error {
 	schema := violation.Schema
 	var validator validation.Validator
 	switch violation.SchemaField {
-	case "required", "nullable", "minItems", "minLength":
+	case "nullable":
+		validator.AddError(field, api.FieldErrorCodeRequired, "must not be null")
+	case "required", "minItems", "minLength":
 		validator.AddError(field, api.FieldErrorCodeRequired, "is required")
 	case "minimum":
 		validator.AddLimitError(field, api.FieldErrorCodeTooSmall, int(*schema.Min), "is %v; the minimum is %v", violation.Value, *schema.Min)

@@ -12,7 +12,7 @@ interface Props {
 
 /** The share and menu buttons over the cover of a detail screen. */
 export function CoverActions({onShare, renderMenu}: Props) {
-  const {t} = useTranslation(['events', 'common']);
+  const {t} = useTranslation(['components', 'common']);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (

@@ -5,7 +5,7 @@ import {mdiTrayArrowDown} from '../theme/icons.generated';
 import {IconButton} from './IconButton';
 
 export function CsvButton({path, params}: {path: string; params?: object}) {
-  const {t} = useTranslation('attendees');
+  const {t} = useTranslation('components');
   const isOnline = useIsOnline();
   const {downloadFile, isDownloading} = useDownload();
   return (

@@ -13,7 +13,7 @@ interface Props<Item> {
 
 /** Shows the first `collapsedCount` items until the user asks for all, and nothing without items. */
 export function ExpandableSection<Item>({title, items, collapsedCount, renderItems}: Props<Item>) {
-  const {t} = useTranslation('events');
+  const {t} = useTranslation('components');
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (items.length === 0) {

@@ -21,7 +21,7 @@ function createExcerpt(text: string, maxLength: number): string {
 }
 
 export function ExpandableText({text}: {text: string}) {
-  const {t} = useTranslation('events');
+  const {t} = useTranslation('components');
   const [isExpanded, setIsExpanded] = useState(false);
   const maxLength = useIsDesktop() ? DESKTOP_EXCERPT_LENGTH : PHONE_EXCERPT_LENGTH;
   const excerpt = createExcerpt(text, maxLength);

@@ -8,7 +8,7 @@ interface Props extends Pick<IconButtonProps, 'onPress' | 'style'> {
 }
 
 export function MenuButton({itemName, ...buttonProps}: Props) {
-  const {t} = useTranslation('organizer');
+  const {t} = useTranslation('components');
 
   return (
     <IconButton

@@ -8,16 +8,20 @@ import {RowLink} from './RowLink';
 const HOST_PATTERN = /^https?:\/\/(?:www\.)?([^/?#]+)/i;
 
 export function WebsiteRow({url}: {url: string}) {
-  const {t} = useTranslation('events');
+  const {t} = useTranslation('components');
   const {openUrl} = useExternalLinks();
 
   return (
     <ListRow
       icon={mdiWeb}
-      title={t('website')}
+      title={t('websiteRow.title')}
       subtitle={HOST_PATTERN.exec(url)?.[1]}
       trailing={
-        <RowLink label={t('open')} aria-label={t('openWebsite')} onPress={() => openUrl(url)} />
+        <RowLink
+          label={t('websiteRow.open')}
+          aria-label={t('websiteRow.openLabel')}
+          onPress={() => openUrl(url)}
+        />
       }
     />
   );

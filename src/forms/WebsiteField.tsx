@@ -3,12 +3,12 @@ import {FormTextField} from './FormTextField';
 
 /** Edits `websiteUrl` of the enclosing FormProvider. */
 export function WebsiteField() {
-  const {t} = useTranslation('profileEditor');
+  const {t} = useTranslation('components');
   return (
     <FormTextField
       name="websiteUrl"
-      label={t('website.label')}
-      placeholder={t('website.placeholder')}
+      label={t('websiteField.label')}
+      placeholder={t('websiteField.placeholder')}
       inputMode="url"
       autoComplete="url"
       autoCapitalize="none"

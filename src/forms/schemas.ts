@@ -36,7 +36,7 @@ export function createEmailSchema() {
 
 export const websiteSchema = createTextSchema({max: 2000}).matches(WEBSITE_PATTERN, {
   excludeEmptyString: true,
-  message: () => i18n.t('profileEditor:website.invalid'),
+  message: () => i18n.t('components:websiteField.invalid'),
 });
 
 /** An optional whole number, as the text that was typed. */

@@ -8,7 +8,7 @@ import {useStyleCatalog} from './useStyleCatalog';
 
 /** Edits `styles` of the enclosing FormProvider. */
 export function StylesField() {
-  const {t} = useTranslation('profileEditor');
+  const {t} = useTranslation('catalog');
   const {formatStyleNames} = useStyleCatalog();
   const {field, fieldState} = useController<{styles: string[]}, 'styles'>({name: 'styles'});
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -17,8 +17,8 @@ export function StylesField() {
     <>
       <SelectField
         ref={field.ref}
-        label={t('styles.label')}
-        placeholder={t('styles.placeholder')}
+        label={t('stylesField.label')}
+        placeholder={t('stylesField.placeholder')}
         value={formatStyleNames(field.value)}
         error={fieldState.error?.message}
         hasChevron

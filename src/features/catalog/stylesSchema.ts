@@ -6,5 +6,5 @@ export const MAX_STYLE_COUNT = 20;
 
 export const stylesSchema = array(string().defined())
   .defined()
-  .min(1, () => i18n.t('profileEditor:styles.required'))
+  .min(1, () => i18n.t('catalog:stylesField.required'))
   .max(MAX_STYLE_COUNT, createFieldMessage('too_many', MAX_STYLE_COUNT));

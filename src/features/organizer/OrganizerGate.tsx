@@ -6,7 +6,7 @@ import {EditorPlaceholder} from '../../forms/EditorPlaceholder';
 
 /** Asks a guest to sign in instead of showing a screen of the organizer area. */
 export function OrganizerGate({children}: PropsWithChildren) {
-  const {t} = useTranslation('profileEditor');
+  const {t} = useTranslation('organizer');
   const fallback = (
     <EditorPlaceholder>
       <SignInPrompt title={t('signedOut.title')} description={t('signedOut.description')} />

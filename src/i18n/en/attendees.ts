@@ -1,7 +1,6 @@
 export default {
   title: 'Attendees',
   search: 'Find a name',
-  downloadCsv: 'Download CSV',
   confirmedCount: '{{count, number}} confirmed',
   checkedInCount_one: '{{count, number}} checked in',
   checkedInCount_other: '{{count, number}} checked in',

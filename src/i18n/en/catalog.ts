@@ -25,4 +25,9 @@ export default {
     world: 'World',
     miscellaneous: 'More styles',
   },
+  stylesField: {
+    label: 'Dance styles',
+    placeholder: 'Choose styles',
+    required: 'Choose at least one style.',
+  },
 };

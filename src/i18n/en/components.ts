@@ -10,4 +10,16 @@ export default {
     missing: 'Choose a date.',
     reversed: "The last day can't be before the first.",
   },
+  showMore: 'Show more',
+  showLess: 'Show less',
+  showAll: 'Show all {{total}}',
+  moreActions: 'More actions',
+  openMenu: 'More actions: {{name}}',
+  downloadCsv: 'Download CSV',
+  websiteRow: {title: 'Website', open: 'Open', openLabel: 'Open website'},
+  websiteField: {
+    label: 'Website (optional)',
+    placeholder: 'example.com',
+    invalid: 'Enter a web address like example.com.',
+  },
 };

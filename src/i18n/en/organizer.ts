@@ -1,5 +1,4 @@
 export default {
-  openMenu: 'More actions: {{name}}',
   viewProfile: 'View profile',
   changeTime: 'Change time',
   preview: 'Preview',
@@ -42,5 +41,9 @@ export default {
       title: 'No past events yet',
       description: 'Once an event ends, you can look it up or copy it from here.',
     },
+  },
+  signedOut: {
+    title: 'Sign in to organize',
+    description: 'Create a school or teacher profile and publish your events.',
   },
 };

@@ -7,21 +7,11 @@ export default {
   sections: {location: 'Where to find you', about: 'About'},
   name: {school: 'School name', teacher: 'Name'},
   role: 'Role',
-  styles: {
-    label: 'Dance styles',
-    placeholder: 'Choose styles',
-    required: 'Choose at least one style.',
-  },
   photo: {label: 'Photo (optional)', placeholder: 'Without a photo, dancers see your initials.'},
   bio: {
     label: 'Bio (optional)',
     school: 'What you teach, who it is for and what a first visit is like',
     teacher: 'Your background, and what dancers can expect from you',
-  },
-  website: {
-    label: 'Website (optional)',
-    placeholder: 'example.com',
-    invalid: 'Enter a web address like example.com.',
   },
   deletion: {
     action: 'Delete profile',
@@ -34,10 +24,6 @@ export default {
     permanent: "This can't be undone.",
     keep: 'Keep profile',
     done: 'Profile deleted',
-  },
-  signedOut: {
-    title: 'Sign in to organize',
-    description: 'Create a school or teacher profile and publish your events.',
   },
   forbidden: {
     title: "You can't edit this profile",

@@ -1,7 +1,6 @@
 export default {
   title: 'Udeleženci',
   search: 'Poišči ime',
-  downloadCsv: 'Prenesi CSV',
   confirmedCount: 'Potrjeni: {{count, number}}',
   checkedInCount_one: '{{count, number}} prihod',
   checkedInCount_two: '{{count, number}} prihoda',

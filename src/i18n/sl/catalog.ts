@@ -25,4 +25,9 @@ export default {
     world: 'Plesi sveta',
     miscellaneous: 'Drugi slogi',
   },
+  stylesField: {
+    label: 'Plesni slogi',
+    placeholder: 'Izberi sloge',
+    required: 'Izberi vsaj en slog.',
+  },
 };

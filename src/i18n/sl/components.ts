@@ -10,4 +10,16 @@ export default {
     missing: 'Izberi datum.',
     reversed: 'Zadnji dan ne more biti pred prvim.',
   },
+  showMore: 'Pokaži več',
+  showLess: 'Pokaži manj',
+  showAll: 'Pokaži vse ({{total}})',
+  moreActions: 'Več možnosti',
+  openMenu: 'Več možnosti: {{name}}',
+  downloadCsv: 'Prenesi CSV',
+  websiteRow: {title: 'Spletna stran', open: 'Odpri', openLabel: 'Odpri spletno stran'},
+  websiteField: {
+    label: 'Spletna stran (neobvezno)',
+    placeholder: 'example.com',
+    invalid: 'Vnesi spletni naslov, na primer example.com.',
+  },
 };

@@ -1,5 +1,4 @@
 export default {
-  openMenu: 'Več možnosti: {{name}}',
   viewProfile: 'Poglej profil',
   changeTime: 'Spremeni čas',
   preview: 'Predogled',
@@ -48,5 +47,9 @@ export default {
       title: 'Preteklih dogodkov še ni',
       description: 'Ko se dogodek konča, ga lahko tu poiščeš ali kopiraš.',
     },
+  },
+  signedOut: {
+    title: 'Za organiziranje se prijavi',
+    description: 'Ustvari profil šole ali učitelja in objavi svoje dogodke.',
   },
 };

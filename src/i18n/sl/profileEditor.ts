@@ -7,7 +7,6 @@ export default {
   sections: {location: 'Kje te najdejo', about: 'Predstavitev'},
   name: {school: 'Ime šole', teacher: 'Ime'},
   role: 'Vloga',
-  styles: {label: 'Plesni slogi', placeholder: 'Izberi sloge', required: 'Izberi vsaj en slog.'},
   photo: {
     label: 'Fotografija (neobvezno)',
     placeholder: 'Brez fotografije plesalci vidijo začetnice.',
@@ -16,11 +15,6 @@ export default {
     label: 'Opis (neobvezno)',
     school: 'Kaj šola uči, komu je namenjena in kako poteka prvi obisk',
     teacher: 'Tvoje izkušnje in kaj lahko plesalci pričakujejo',
-  },
-  website: {
-    label: 'Spletna stran (neobvezno)',
-    placeholder: 'example.com',
-    invalid: 'Vnesi spletni naslov, na primer example.com.',
   },
   deletion: {
     action: 'Izbriši profil',
@@ -37,10 +31,6 @@ export default {
     permanent: 'Tega ni mogoče razveljaviti.',
     keep: 'Obdrži profil',
     done: 'Profil je izbrisan',
-  },
-  signedOut: {
-    title: 'Za organiziranje se prijavi',
-    description: 'Ustvari profil šole ali učitelja in objavi svoje dogodke.',
   },
   forbidden: {
     title: 'Tega profila ne moreš urejati',

@@ -53,7 +53,7 @@ export const calendarStates: ScreenState[] = [
   {
     name: 'calendar-feed',
     path: '/schools/{Studio Ritem}',
-    steps: [pressControl('events:moreActions'), pressControl('calendar:feed.title')],
+    steps: [pressControl('components:moreActions'), pressControl('calendar:feed.title')],
   },
 
   {name: 'import', path: IMPORT, user: 'nika', isLong: true},

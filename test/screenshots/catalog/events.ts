@@ -44,13 +44,18 @@ export const eventStates: ScreenState[] = [
     user: 'lana',
     steps: [waitForText('events:about'), goOffline, pressControl('registrations:action.open')],
   },
-  {name: 'event-menu', path: WORKSHOP, user: 'nika', steps: [pressControl('events:moreActions')]},
+  {
+    name: 'event-menu',
+    path: WORKSHOP,
+    user: 'nika',
+    steps: [pressControl('components:moreActions')],
+  },
   {
     name: 'event-report',
     path: WORKSHOP,
     user: 'ana',
     steps: [
-      pressControl('events:moreActions'),
+      pressControl('components:moreActions'),
       pressControl('moderation:report.event'),
       selectOption('moderation:reason.misleading'),
     ],

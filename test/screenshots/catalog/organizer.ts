@@ -5,8 +5,8 @@ import type {ScreenState} from './screenState';
 
 const STATISTICS = '/organizer/statistics';
 const DRAFTS = '/organizer?period=drafts';
-const openSeriesMenu = pressControl('organizer:openMenu', {name: 'Lindy hop za začetnike'});
-const openDraftMenu = pressControl('organizer:openMenu', {name: 'Shim sham za vsakogar'});
+const openSeriesMenu = pressControl('components:openMenu', {name: 'Lindy hop za začetnike'});
+const openDraftMenu = pressControl('components:openMenu', {name: 'Shim sham za vsakogar'});
 
 export const organizerStates: ScreenState[] = [
   {name: 'organizer', path: '/organizer', user: 'nika', isLong: true},

@@ -7,7 +7,7 @@ const SCHOOL = '/schools/{Studio Ritem}';
 const LONG_SCHOOL = `/schools/{${LONG_SCHOOL_NAME}}`;
 const EDITOR = '/organizer/profiles/school/{Studio Ritem}';
 const TEAM = '/organizer/teams/{Studio Ritem}';
-const openMemberMenu = pressControl('organizer:openMenu', {name: 'tilen@example.org'});
+const openMemberMenu = pressControl('components:openMenu', {name: 'tilen@example.org'});
 
 export const profileStates: ScreenState[] = [
   {name: 'school', path: SCHOOL},
@@ -17,12 +17,12 @@ export const profileStates: ScreenState[] = [
   {name: 'school-loading', path: SCHOOL, network: stallRequests},
   {name: 'school-error', path: SCHOOL, network: failRequests},
   {name: 'school-not-found', path: '/schools/missing'},
-  {name: 'school-menu', path: SCHOOL, user: 'ana', steps: [pressControl('events:moreActions')]},
+  {name: 'school-menu', path: SCHOOL, user: 'ana', steps: [pressControl('components:moreActions')]},
   {
     name: 'school-block',
     path: SCHOOL,
     user: 'ana',
-    steps: [pressControl('events:moreActions'), pressControl('moderation:block.action')],
+    steps: [pressControl('components:moreActions'), pressControl('moderation:block.action')],
   },
   {name: 'teacher', path: '/teachers/{Tilen Kos}', user: 'ana'},
 

@@ -10,6 +10,7 @@ import (
 
 	"github.com/jmoiron/sqlx"
 	"github.com/pressly/goose/v3"
+	"modernc.org/sqlite"
 
 	"korak/server/internal/clock"
 	"korak/server/migrations"
@@ -52,6 +53,9 @@ type DB struct {
 
 // Open opens or creates the database at path and applies pending migrations.
 func Open(ctx context.Context, path string, applicationClock clock.Clock) (*DB, error) {
+	// As durable as fsync, without waiting for the file's timestamps. A system without it keeps fsync.
+	_, _ = sqlite.Fdatasync(true)
+
 	fileURI := "file:" + url.PathEscape(path) + "?"
 	writer, err := openPool(ctx, fileURI+writerOptions, writerConnectionCount)
 	if err != nil {

@@ -22,11 +22,11 @@ func (h *Handler) SearchEvents(ctx context.Context, request api.SearchEventsRequ
 	if err != nil {
 		return nil, err
 	}
-	eventIDs, hasMore, err := query.selectPage(ctx, h.DB, request.Params.Page)
+	eventNumbers, hasMore, err := selectPage[int](ctx, h.DB, query, request.Params.Page)
 	if err != nil {
 		return nil, err
 	}
-	cards, err := card.LoadEventCards(ctx, h.DB, eventIDs, filter.common.origin)
+	cards, err := card.LoadEventCardsByNumber(ctx, h.DB, eventNumbers, filter.common.origin)
 	return api.SearchEvents200JSONResponse{Items: cards, HasMore: hasMore}, err
 }
 
@@ -59,7 +59,7 @@ func checkEventFilter(params api.SearchEventsParams) (eventFilter, error) {
 }
 
 func buildEventQuery(ctx context.Context, querier database.Querier, filter eventFilter) (*idQuery, error) {
-	query := &idQuery{order: `start_at, id`}
+	query := &idQuery{idColumn: `number`, order: `start_at, id`}
 	if err := chooseEventIndex(ctx, querier, query, filter); err != nil {
 		return nil, err
 	}

@@ -32,13 +32,13 @@ func (h *Handler) SearchTeachers(ctx context.Context, request api.SearchTeachers
 // ListNewProfiles lists schools and teachers, newest first.
 func (h *Handler) ListNewProfiles(ctx context.Context, request api.ListNewProfilesRequestObject) (api.ListNewProfilesResponseObject, error) {
 	params := request.Params
-	query := &idQuery{source: `profiles INDEXED BY visible_profiles_by_creation`, order: `created_at DESC, id DESC`}
+	query := &idQuery{idColumn: `id`, source: `profiles INDEXED BY visible_profiles_by_creation`, order: `created_at DESC, id DESC`}
 	list, err := h.listProfiles(ctx, query, commonParams{Lat: params.Lat, Lng: params.Lng, RadiusKm: params.RadiusKm, Page: params.Page})
 	return api.ListNewProfiles200JSONResponse(list), err
 }
 
 func newProfileQuery(kind api.ProfileKind, hasOrigin bool) *idQuery {
-	query := &idQuery{source: `profiles INDEXED BY visible_profiles_by_name`, order: `sort_name, id`}
+	query := &idQuery{idColumn: `id`, source: `profiles INDEXED BY visible_profiles_by_name`, order: `sort_name, id`}
 	if hasOrigin {
 		// Profiles without a pin share their city's position, so the name still orders many of them.
 		query.order = originDotProduct + ` DESC, sort_name, id`
@@ -57,7 +57,7 @@ func (h *Handler) listProfiles(ctx context.Context, query *idQuery, params commo
 	query.addCondition(`hidden_at IS NULL`)
 	query.addCondition(card.IsUnblockedProfile, permission.BindUserID(ctx))
 
-	profileIDs, hasMore, err := query.selectPage(ctx, h.DB, params.Page)
+	profileIDs, hasMore, err := selectPage[string](ctx, h.DB, query, params.Page)
 	if err != nil {
 		return api.ProfileCardList{}, err
 	}

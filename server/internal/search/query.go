@@ -13,6 +13,8 @@ import (
 // idQuery selects one page of ids. Selecting only ids keeps the scan inside a covering index.
 // Values are always bound, so the SQL text depends only on which filters are in use.
 type idQuery struct {
+	// idColumn is a unique column that every index of source contains.
+	idColumn   string
 	source     string
 	conditions []string
 	// order ends in id, so that pages neither repeat nor skip rows.
@@ -27,10 +29,10 @@ func (q *idQuery) addCondition(condition string, args ...any) {
 	q.args = append(q.args, args...)
 }
 
-func (q *idQuery) selectPage(ctx context.Context, querier database.Querier, page *int) (ids []string, hasMore bool, err error) {
+func selectPage[ID any](ctx context.Context, querier database.Querier, q *idQuery, page *int) (ids []ID, hasMore bool, err error) {
 	// LIMIT is a literal because SQLite prepares a statement again whenever its LIMIT is bound.
-	query := fmt.Sprintf(`SELECT id FROM %s WHERE %s ORDER BY %s LIMIT %d OFFSET :offset`,
-		q.source, strings.Join(q.conditions, " AND "), q.order, paging.QueryLimit)
+	query := fmt.Sprintf(`SELECT %s FROM %s WHERE %s ORDER BY %s LIMIT %d OFFSET :offset`,
+		q.idColumn, q.source, strings.Join(q.conditions, " AND "), q.order, paging.QueryLimit)
 	if err := querier.Select(ctx, &ids, query, append(q.args, sql.Named("offset", paging.GetOffset(page)))...); err != nil {
 		return nil, false, fmt.Errorf("search %s: %w", q.source, err)
 	}

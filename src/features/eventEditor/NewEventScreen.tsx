@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../navigation/routes';
 import {OrganizerGate} from '../organizer/OrganizerGate';
 import {HostGate} from './components/HostGate';
-import {SavedEventEditor} from './EditEventScreen';
 import {EventEditor} from './EventEditor';
 import {createDefaultValues} from './form/eventValues';
+import {SavedEventEditor} from './SavedEventEditor';
 
 export function NewEventScreen({navigation, route}: ScreenProps<'NewEvent'>) {
   const {t} = useTranslation('eventEditor');

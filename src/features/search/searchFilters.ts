@@ -8,8 +8,6 @@ export const EVENT_TYPES: EventType[] = ['class', 'workshop', 'festival', 'socia
 /** Without `all`, because the server matches events of that level for any of these. */
 export const LEVELS: EventLevel[] = ['beginner', 'intermediate', 'advanced'];
 
-export const MAX_TEXT_LENGTH = 200;
-
 export type Segment = (typeof SEGMENTS)[number];
 export type DateFilter = (typeof DATE_PRESETS)[number] | DateRange;
 

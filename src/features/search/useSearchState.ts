@@ -1,13 +1,8 @@
+import {MAX_SEARCH_LENGTH} from '../../api/limits';
 import type {TabScreenProps} from '../../navigation/routes';
 import {useListStylesQuery} from '../catalog/api';
 import {useSavedArea} from '../location/useSavedArea';
-import {
-  EMPTY_FILTERS,
-  MAX_TEXT_LENGTH,
-  SEGMENTS,
-  type SearchFilters,
-  type Segment,
-} from './searchFilters';
+import {EMPTY_FILTERS, SEGMENTS, type SearchFilters, type Segment} from './searchFilters';
 import {NEAR_DEVICE, normalizeParams, parseFilters, serializeFilters} from './searchParams';
 import {buildSearchQueries} from './searchQueries';
 import {useDeviceOrigin} from './useDeviceOrigin';
@@ -21,7 +16,7 @@ export function useSearchState({navigation, route}: TabScreenProps<'Search'>) {
     params.near === NEAR_DEVICE,
     () => changeFilters({area: EMPTY_FILTERS.area}),
   );
-  const text = (params.q ?? '').slice(0, MAX_TEXT_LENGTH);
+  const text = (params.q ?? '').slice(0, MAX_SEARCH_LENGTH);
   const filters = parseFilters(params, catalog, deviceOrigin);
   const needsCatalog = isCatalogLoading && filters.styles.length > 0;
   const isReady = isRestored && !isLocating && !needsCatalog;

@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import {CardSegment} from '../../../components/lists/CardSegment';
 import {SearchField} from '../../../components/SearchField';
 import {useContentStyle} from '../../../components/useContentStyle';
 import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useItemMenu} from '../../../hooks/useItemMenu';
 import {useRefreshControl, type RefreshableQuery} from '../../../hooks/useRefreshControl';
 import {spacing} from '../../../theme/tokens';
 import {buildAttendeeRows, type AttendeeListRow} from '../attendeeRows';
@@ -39,12 +40,7 @@ export function AttendeeList({event, registrations, query}: Props) {
   const {confirmAttendee, confirmingId} = useConfirmAttendee();
   const [typedText, setTypedText] = useState('');
   const [isWaitlistExpanded, setIsWaitlistExpanded] = useState(false);
-  // The registration outlasts isOpen, because the sheet still shows it while sliding out.
-  const [menu, setMenu] = useState<{registration: Registration; isOpen: boolean}>();
-  const openMenu = useCallback(
-    (registration: Registration) => setMenu({registration, isOpen: true}),
-    [],
-  );
+  const {openMenu, menuProps} = useItemMenu<Registration>();
   const searchText = useDeferredValue(typedText);
   const rows = useMemo(
     () => buildAttendeeRows(registrations, {searchText, isWaitlistExpanded}),
@@ -114,13 +110,7 @@ export function AttendeeList({event, registrations, query}: Props) {
         refreshControl={refreshControl}
         contentContainerStyle={[contentStyle, styles.content, {paddingBottom}]}
       />
-      {menu && (
-        <AttendeeMenu
-          {...menu}
-          isSeries={event.seriesId !== undefined}
-          onClose={() => setMenu({...menu, isOpen: false})}
-        />
-      )}
+      {menuProps && <AttendeeMenu {...menuProps} isSeries={event.seriesId !== undefined} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import {ActionSheet} from '../../../components/ActionSheet';
 import {useToast} from '../../../components/useToast';
 import {useConfirmWrite} from '../../../hooks/useConfirmWrite';
 import {useGuardedAction} from '../../../hooks/useGuardedAction';
+import type {ItemMenuProps} from '../../../hooks/useItemMenu';
 import {useFormatters} from '../../../i18n/formatters';
 import {mdiAccountRemoveOutline, mdiCalendarRemoveOutline} from '../../../theme/icons.generated';
 import {getWallClockAt} from '../../../utils/wallClock';
@@ -11,14 +12,11 @@ import {useCancelRegistrationMutation} from '../../registrations/api';
 
 const SCOPE_ICONS = {this: mdiAccountRemoveOutline, following: mdiCalendarRemoveOutline};
 
-interface Props {
-  registration: Registration;
+interface Props extends ItemMenuProps<Registration> {
   isSeries: boolean;
-  isOpen: boolean;
-  onClose: () => void;
 }
 
-export function AttendeeMenu({registration, isSeries, ...sheetProps}: Props) {
+export function AttendeeMenu({item: registration, isSeries, ...sheetProps}: Props) {
   const {t} = useTranslation('attendees');
   const {formatDateTime} = useFormatters();
   const confirmWrite = useConfirmWrite();

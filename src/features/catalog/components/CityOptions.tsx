@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_SEARCH_LENGTH} from '../../../api/limits';
 import type {Place} from '../../../api/schema';
 import {Badge} from '../../../components/Badge';
 import {Icon} from '../../../components/Icon';
@@ -11,8 +12,6 @@ import type {Coordinates} from '../../../services/types';
 import {mdiMapMarkerOutline} from '../../../theme/icons.generated';
 import {useListPlacesQuery} from '../api';
 import {PickerResults} from './PickerResults';
-
-const MAX_SEARCH_LENGTH = 200;
 
 export interface CityOptionsProps {
   onSelect: (place: Place) => void;

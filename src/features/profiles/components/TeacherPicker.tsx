@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {getFieldErrorMessage} from '../../../api/errorMessages';
+import {MAX_SEARCH_LENGTH} from '../../../api/limits';
 import {flattenPages} from '../../../api/pagination';
 import type {ProfileCard} from '../../../api/schema';
 import {Button} from '../../../components/Button';
@@ -22,8 +23,6 @@ import {mdiCheckboxBlankOutline, mdiCheckboxMarked} from '../../../theme/icons.g
 import {spacing} from '../../../theme/tokens';
 import {ProfileAvatar} from '../../catalog/ProfileAvatar';
 import {useSearchProfilesInfiniteQuery} from '../api';
-
-const MAX_QUERY_LENGTH = 200;
 
 interface ListProps {
   value: ProfileCard[];
@@ -114,7 +113,7 @@ function TeacherList({value, onChange, lockedId, maxCount = Infinity, origin}: L
         label={t('picker.search')}
         value={text}
         onChangeText={setText}
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={MAX_SEARCH_LENGTH}
       />
       <FlatList
         data={error ? [] : flattenPages(data)}

@@ -1,9 +1,9 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {MAX_SEARCH_LENGTH} from '../../../api/limits';
 import {SearchField} from '../../../components/SearchField';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
-import {MAX_TEXT_LENGTH} from '../searchFilters';
 
 interface Props {
   placeholder: string;
@@ -37,7 +37,7 @@ export function SearchTextField({placeholder, value, onChange}: Props) {
     <SearchField
       label={t('title')}
       placeholder={placeholder}
-      maxLength={MAX_TEXT_LENGTH}
+      maxLength={MAX_SEARCH_LENGTH}
       value={typedText}
       onChangeText={setTypedText}
       style={styles.field}

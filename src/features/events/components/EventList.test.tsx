@@ -94,5 +94,5 @@ it('renders only the card whose star is pressed', async () => {
   await pressControl('checkbox', 'Follow Milonga');
   await advanceClock(100);
 
-  expect(formatStartTime.mock.calls).toEqual([[milonga.startAt]]);
+  expect(formatStartTime.mock.calls).toEqual([[milonga.startAt, milonga.endAt]]);
 });

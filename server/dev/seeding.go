@@ -47,5 +47,8 @@ func createSampleDatabase(ctx context.Context, directory string, now time.Time) 
 		return err
 	}
 	target := seed.Target{Handler: server.app, SetTime: server.clock.setTime, SignIn: server.signInWithoutCode}
-	return errors.Join(seed.CreateSampleData(ctx, target, now), server.Close())
+	err = seed.CreateSampleData(ctx, target, now)
+	// Otherwise the first start would print the mail that is still queued.
+	server.app.WaitForDeliveries()
+	return errors.Join(err, server.Close())
 }

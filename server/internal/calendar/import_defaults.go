@@ -7,8 +7,6 @@ import (
 	"korak/server/api"
 	"korak/server/internal/catalog"
 	"korak/server/internal/event"
-	"korak/server/internal/geo"
-	"korak/server/internal/localtime"
 	"korak/server/internal/optional"
 	"korak/server/internal/validation"
 )
@@ -24,12 +22,7 @@ type importDefaults struct {
 // parseDefaults validates the parameters up front, so that a preview fails whenever its import would.
 func parseDefaults(params api.ImportCalendarParams) (importDefaults, error) {
 	var validator validation.Validator
-	zone, err := localtime.LoadZone(params.TimeZone)
-	if err != nil {
-		validator.AddError("timeZone", api.FieldErrorCodeUnknownValue, "%.80q is not an IANA time zone", params.TimeZone)
-	}
-	geo.CheckPoint(&validator, &params.Lat, &params.Lng)
-	defaults := importDefaults{zone: zone, input: api.EventInput{
+	defaults := importDefaults{zone: validator.CheckTimeZone(params.TimeZone), input: api.EventInput{
 		Type:     params.Type,
 		Level:    cmp.Or(optional.GetOrZero(params.Level), api.EventLevelAll),
 		Styles:   catalog.CheckStyles(&validator, "style", params.Style),

@@ -80,12 +80,8 @@ func checkTeacherIDs(validator *validation.Validator, teacherIDs []string) []str
 }
 
 func checkSchedule(validator *validation.Validator, input api.EventInput) localSchedule {
-	zone, err := localtime.LoadZone(input.TimeZone)
-	if err != nil {
-		validator.AddError("timeZone", api.FieldErrorCodeUnknownValue, "%.80q is not an IANA time zone", input.TimeZone)
-	}
 	times := localSchedule{
-		zone:  zone,
+		zone:  validator.CheckTimeZone(input.TimeZone),
 		start: checkTime(validator, "startAt", input.StartAt, localtime.ParseWallClock),
 		end:   checkTime(validator, "endAt", input.EndAt, localtime.ParseWallClock),
 	}

@@ -29,7 +29,7 @@ void i18n.use(initReactI18next).init({
   interpolation: {escapeValue: false},
 });
 
-export function isLanguage(value: unknown): value is Language {
+function isLanguage(value: unknown): value is Language {
   return languages.some(language => language === value);
 }
 

@@ -36,3 +36,7 @@ body {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
+
+input {
+  text-overflow: ellipsis;
+}

@@ -1,5 +1,13 @@
 import {Activity, useContext, useEffect, useEffectEvent, useId, type ReactNode} from 'react';
-import {BackHandler, Keyboard, Modal, Platform, StyleSheet, View} from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+  type ViewInstance,
+} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {OverlayContext} from './overlayContext';
 import {ToastOutlet} from './ToastOutlet';
@@ -13,11 +21,17 @@ interface ContainerProps {
   children: ReactNode;
 }
 
+function focusView(view: ViewInstance | null) {
+  view?.focus();
+}
+
 /** Modal traps focus and handles Escape. Activity hides it without discarding typed text. */
 function WebContainer({label, isFocused, onRequestClose, children}: ContainerProps) {
   return (
     <Activity mode={isFocused ? 'visible' : 'hidden'}>
       <Modal transparent aria-label={label} onRequestClose={onRequestClose}>
+        {/* Takes the initial focus, which Modal would otherwise give to the backdrop. */}
+        <View ref={focusView} tabIndex={-1} style={styles.focusTarget} />
         {children}
       </Modal>
     </Activity>
@@ -104,5 +118,6 @@ export function OverlayLayer({
 
 const styles = StyleSheet.create({
   layer: {flex: 1},
+  focusTarget: {outlineStyle: 'solid', outlineWidth: 0},
   hidden: {display: 'none'},
 });

@@ -21,7 +21,6 @@ export function ProfileLink({profile, variant = 'plain', style}: Props) {
   return (
     <Container
       role="link"
-      aria-label={`${profile.name}, ${roleLabel}`}
       onPress={openProfile}
       style={[styles.link, variant === 'card' && styles.card, style]}
     >

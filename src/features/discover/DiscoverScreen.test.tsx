@@ -45,7 +45,7 @@ describe('content', () => {
   it('shows new schools and teachers', async () => {
     await renderApp({routes});
 
-    expect(await screen.findByRole('link', {name: 'Studio Ritem, School'})).toBeVisible();
+    expect(await screen.findByRole('link', {name: 'Studio Ritem'})).toBeVisible();
   });
 });
 

@@ -77,7 +77,7 @@ describe('content', () => {
     await renderEventDetail({teachers: [buildTeacherCard()]});
 
     expect(screen.getByRole('link', {name: 'Hosted by Studio Ritem'})).toBeVisible();
-    expect(screen.getByRole('link', {name: 'Nika Zupan, Teacher'})).toBeVisible();
+    expect(screen.getByRole('link', {name: 'Nika Zupan'})).toBeVisible();
   });
 
   it('shows the end of a long description on request', async () => {

@@ -34,7 +34,7 @@ export function NotificationsScreen() {
   );
 
   return (
-    <Screen width="regular">
+    <Screen width="narrow">
       <ScreenTitle title={t('navigation:screen.Notifications')} actions={markAllButton} />
       <SignedInOnly fallback={signInPrompt}>
         <Inbox />

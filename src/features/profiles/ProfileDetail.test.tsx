@@ -38,7 +38,7 @@ describe('content', () => {
     const teacher = buildProfile({...buildTeacherCard({role: 'DJ'}), followerCount: 1});
     await renderSchool({team: [teacher]}, {'GET /teachers/teacher-1': teacher});
 
-    await pressControl('link', 'Nika Zupan, DJ');
+    await pressControl('link', 'Nika Zupan');
 
     expect(await screen.findByText('DJ · Ljubljana · 1 follower')).toBeVisible();
   });
@@ -48,7 +48,7 @@ describe('content', () => {
 
     await renderApp({path: '/teachers/teacher-1', routes: {'GET /teachers/:id': teacher}});
 
-    expect(await screen.findByRole('link', {name: 'Studio Ritem, School'})).toBeVisible();
+    expect(await screen.findByRole('link', {name: 'Studio Ritem'})).toBeVisible();
   });
 
   it.each([

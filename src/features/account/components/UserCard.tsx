@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {User} from '../../../api/schema';
 import {Avatar} from '../../../components/Avatar';
 import {Icon} from '../../../components/Icon';
@@ -20,9 +21,12 @@ export function UserCard({user: {displayName, email}}: {user: User}) {
         <ListRow
           title={displayName || t('name.add')}
           subtitle={email}
-          aria-label={[t('name.edit'), displayName, email].filter(Boolean).join(', ')}
           leading={<Avatar name={displayName || email} size={54} />}
-          trailing={<Icon path={mdiPencilOutline} size={20} tone="secondary" />}
+          trailing={
+            <View role="img" aria-label={t('name.edit')}>
+              <Icon path={mdiPencilOutline} size={20} tone="secondary" />
+            </View>
+          }
           onPress={() => setIsEditing(true)}
         />
       </ListGroup>

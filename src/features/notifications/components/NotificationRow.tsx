@@ -22,10 +22,10 @@ export function NotificationRow({notification, timeLabel, onPress}: Props) {
   const {kind, title, body, isLastMinute, readAt} = notification;
   const labelParts = [
     !readAt && t('unread'),
-    isLastMinute && t('lastMinute'),
     title,
     body,
     timeLabel,
+    isLastMinute && t('lastMinute'),
   ];
 
   return (

@@ -9,19 +9,14 @@ import {ProfileAvatar} from '../../catalog/ProfileAvatar';
 import {ProfileLink} from '../../catalog/ProfileLink';
 import {useProfileLink} from '../../catalog/useProfileLink';
 
-const MEMBER_WIDTH = 76;
+const MIN_MEMBER_WIDTH = 64;
 
 function TeamMember({teacher}: {teacher: ProfileCard}) {
-  const {roleLabel, openProfile} = useProfileLink(teacher);
-  const width = MEMBER_WIDTH * useWindowDimensions().fontScale;
+  const {openProfile} = useProfileLink(teacher);
+  const minWidth = MIN_MEMBER_WIDTH * useWindowDimensions().fontScale;
 
   return (
-    <Touchable
-      role="link"
-      aria-label={`${teacher.name}, ${roleLabel}`}
-      onPress={openProfile}
-      style={[styles.member, {width}]}
-    >
+    <Touchable role="link" onPress={openProfile} style={[styles.member, {minWidth}]}>
       <ProfileAvatar profile={teacher} size={60} />
       <Text variant="label" tone="default" align="center" numberOfLines={2}>
         {teacher.name}
@@ -60,6 +55,6 @@ export function RelatedProfiles({profile}: {profile: Profile}) {
 
 const styles = StyleSheet.create({
   profiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  member: {alignItems: 'center', gap: 6},
+  member: {width: '22.5%', alignItems: 'center', gap: 6},
   school: {flexGrow: 1},
 });

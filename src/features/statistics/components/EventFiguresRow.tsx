@@ -15,6 +15,7 @@ import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {joinFacts} from '../../../utils/text';
 import {EventThumbnail} from '../../events/components/EventThumbnail';
 import {useFigures, type Figure} from '../useFigures';
+import {FigureText} from './FigureText';
 
 export const EVENT_COLUMNS = [
   {name: 'event', style: {flexBasis: 180, flexGrow: 8, flexShrink: 1}},
@@ -49,7 +50,7 @@ function EventSummary({event, subtitle}: Props & {subtitle: string}) {
         </Text>
         {!isDesktop && <InlineCounts figures={counts} />}
       </View>
-      {!isDesktop && <Text variant="bodyStrong">{fillRate.text}</Text>}
+      {!isDesktop && <FigureText figure={fillRate} variant="bodyStrong" />}
     </View>
   );
 }
@@ -57,12 +58,10 @@ function EventSummary({event, subtitle}: Props & {subtitle: string}) {
 function InlineCounts({figures}: {figures: Figure[]}) {
   return (
     <View style={styles.counts}>
-      {figures.map(({label, icon, text}) => (
-        <View key={label} style={styles.count}>
-          <Icon path={icon} size={14} tone="secondary" />
-          <Text variant="label" tone="default">
-            {text}
-          </Text>
+      {figures.map(figure => (
+        <View key={figure.label} style={styles.count}>
+          <Icon path={figure.icon} size={14} tone="secondary" />
+          <FigureText figure={figure} variant="label" tone="default" />
         </View>
       ))}
     </View>
@@ -72,14 +71,12 @@ function InlineCounts({figures}: {figures: Figure[]}) {
 function FillRateCell({percent, figure}: {percent?: number; figure: Figure}) {
   return (
     <View style={styles.count}>
-      <View style={styles.flexible}>
+      <View aria-hidden style={styles.flexible}>
         {percent !== undefined && (
           <Meter label={figure.label} segments={[{value: percent, color: 'success'}]} max={100} />
         )}
       </View>
-      <Text variant="bodyStrong" align="right" style={styles.percentage}>
-        {figure.text}
-      </Text>
+      <FigureText figure={figure} variant="bodyStrong" align="right" style={styles.percentage} />
     </View>
   );
 }
@@ -95,20 +92,18 @@ function EventFiguresRowContent({event}: Props) {
     status === 'cancelled' && t('eventStatus.cancelled'),
     formatDateTime(startAt),
   ]);
-  const descriptions = Object.values(figures).map(figure => figure.description);
 
   const cells = {
     event: <EventSummary event={event} subtitle={subtitle} />,
-    viewCount: <Text>{figures.viewCount.text}</Text>,
-    followCount: <Text>{figures.followCount.text}</Text>,
-    registrationCount: <Text>{figures.registrationCount.text}</Text>,
-    waitlistCount: <Text>{figures.waitlistCount.text}</Text>,
+    viewCount: <FigureText figure={figures.viewCount} />,
+    followCount: <FigureText figure={figures.followCount} />,
+    registrationCount: <FigureText figure={figures.registrationCount} />,
+    waitlistCount: <FigureText figure={figures.waitlistCount} />,
     fillRate: <FillRateCell percent={event.fillRate} figure={figures.fillRate} />,
   };
 
   return (
     <Touchable
-      aria-label={[title, subtitle, ...descriptions].join(', ')}
       onPress={() => navigation.navigate('EventDetail', {eventId})}
       style={[styles.row, !isDesktop && styles.phoneRow]}
     >

@@ -122,6 +122,12 @@ describe('applied filters', () => {
     expect(getLastParams().type).toEqual(['class']);
   });
 
+  it('counts the filters that have no chip', async () => {
+    await renderSearch('?type=social,class,workshop&level=beginner,advanced');
+
+    expect(screen.getByRole('button', {name: '2 more'})).toBeVisible();
+  });
+
   it('keeps only the text after "Clear filters"', async () => {
     const {getLastParams} = await renderSearch('?q=ritem&style=salsa&date=today&level=beginner');
 

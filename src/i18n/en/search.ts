@@ -9,6 +9,7 @@ export default {
   },
   filters: 'Filters',
   appliedFilters: 'Filters · {{total}}',
+  moreFilters: '{{total}} more',
   clearFilters: 'Clear filters',
   changeFilters: 'Change filters',
   clearText: 'Clear search',

@@ -9,6 +9,7 @@ export default {
   },
   filters: 'Filtri',
   appliedFilters: 'Filtri · {{total}}',
+  moreFilters: 'Še {{total}}',
   clearFilters: 'Počisti filtre',
   changeFilters: 'Spremeni filtre',
   clearText: 'Počisti iskanje',

@@ -1,24 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
 import {ScreenContent} from '../../../components/ScreenContent';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {sizes, spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {SEGMENTS} from '../searchFilters';
-import type {AppliedFilter} from '../useAppliedFilters';
 import type {SearchState} from '../useSearchState';
+import {AppliedFilterChips, type AppliedFilterChipsProps} from './AppliedFilterChips';
 import {FilterButton} from './FilterButton';
 import {SearchTextField} from './SearchTextField';
 
-interface Props {
-  search: SearchState;
-  appliedFilters: AppliedFilter[];
-  onOpenFilters: () => void;
-}
-
-export function SearchControls({search, appliedFilters, onOpenFilters}: Props) {
+export function SearchControls(props: AppliedFilterChipsProps) {
+  const {search, appliedFilters, onOpenFilters} = props;
   const {t} = useTranslation('search');
   const isDesktop = useIsDesktop();
 
@@ -44,20 +37,7 @@ export function SearchControls({search, appliedFilters, onOpenFilters}: Props) {
         <FilterButton count={appliedFilters.length} onPress={onOpenFilters} />
       </View>
       {!isDesktop && segments}
-      {appliedFilters.length > 0 && (
-        <ChipRow isScrollable role="group" aria-label={t('filters')} style={styles.chips}>
-          {appliedFilters.map(({key, label, icon, removal}) => (
-            <Chip
-              key={key}
-              isRemovable
-              label={label}
-              icon={icon}
-              onPress={() => search.changeFilters(removal)}
-            />
-          ))}
-          <Chip label={t('clearFilters')} onPress={search.clearFilters} />
-        </ChipRow>
-      )}
+      {appliedFilters.length > 0 && <AppliedFilterChips {...props} />}
     </ScreenContent>
   );
 }
@@ -66,6 +46,4 @@ const styles = StyleSheet.create({
   controls: {gap: 10, paddingBottom: spacing.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: 10},
   desktopSegments: {width: 300, minHeight: sizes.input, alignContent: 'stretch'},
-  // The touch targets of the chips extend into the gaps around the row.
-  chips: {marginVertical: (sizes.chip - sizes.touchTarget) / 2},
 });

@@ -1,6 +1,11 @@
 import {useState, type ReactNode} from 'react';
 import {Animated, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {GestureDetector, GestureHandlerRootView, usePanGesture} from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../theme/createThemedStyles';
 import {useAnimatedProgress} from '../theme/motion';
@@ -47,13 +52,14 @@ export function SheetPanel({
   const isDesktop = useIsDesktop();
   const windowHeight = useWindowDimensions().height;
   const [panelHeight, setPanelHeight] = useState(windowHeight);
+  const [scrollViewHeight, setScrollViewHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const {progress, animateToTarget} = useAnimatedProgress(isOpen ? 1 : 0, {
     initialValue: 0,
     onFinish: isOpen ? undefined : onClosed,
   });
 
-  const dragGesture = usePanGesture({
-    enabled: isOpen && !isDesktop,
+  const dragConfig: PanGestureConfig = {
     activeOffsetY: DRAG_ACTIVATION_DISTANCE,
     onUpdate: ({translationY}) => progress.setValue(1 - Math.max(translationY, 0) / panelHeight),
     onDeactivate: ({translationY, velocityY, canceled}) => {
@@ -63,6 +69,15 @@ export function SheetPanel({
         onRequestClose();
       }
     },
+  };
+  const isDraggable = isOpen && !isDesktop;
+  // A drag on content that scrolls belongs to its scroll view.
+  const isContentScrollable =
+    hasOwnList || Math.round(contentHeight) > Math.round(scrollViewHeight);
+  const headerGesture = usePanGesture({...dragConfig, enabled: isDraggable});
+  const contentGesture = usePanGesture({
+    ...dragConfig,
+    enabled: isDraggable && !isContentScrollable,
   });
 
   const translateY = progress.interpolate({
@@ -91,23 +106,33 @@ export function SheetPanel({
               {paddingBottom: insets.bottom, transform: [{translateY}]},
             ]}
           >
-            <GestureDetector gesture={dragGesture}>
+            <GestureDetector gesture={headerGesture}>
               <View collapsable={false}>
                 <SheetHeader {...headerProps} onRequestClose={onRequestClose} />
               </View>
             </GestureDetector>
-            {hasOwnList ? (
-              <View style={styles.listContent}>{children}</View>
-            ) : (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.scrollContent}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            <GestureDetector gesture={contentGesture} userSelect="auto" enableContextMenu>
+              <View collapsable={false} style={styles.body}>
+                {hasOwnList ? (
+                  <View style={styles.listContent}>{children}</View>
+                ) : (
+                  <ScrollView
+                    scrollEnabled={isContentScrollable}
+                    keyboardShouldPersistTaps="handled"
+                    onLayout={event => setScrollViewHeight(event.nativeEvent.layout.height)}
+                    onContentSizeChange={(_width, height) => setContentHeight(height)}
+                    contentContainerStyle={styles.scrollContent}
+                  >
+                    {children}
+                  </ScrollView>
+                )}
+                {footer ? (
+                  <View style={[styles.footer, isContentScrollable && styles.dividedFooter]}>
+                    {footer}
+                  </View>
+                ) : null}
+              </View>
+            </GestureDetector>
           </Animated.View>
         </View>
       </KeyboardAvoidingArea>
@@ -137,6 +162,7 @@ const useStyles = createThemedStyles(({colors}) =>
     },
     dialog: {maxWidth: sizes.dialog, maxHeight: 780, borderRadius: radius.sheet},
     fullHeight: {flexGrow: 1},
+    body: {flexGrow: 1, flexShrink: 1},
     listContent: {
       flex: 1,
       gap: spacing.md,
@@ -155,5 +181,6 @@ const useStyles = createThemedStyles(({colors}) =>
       paddingHorizontal: spacing.screen,
       paddingBottom: spacing.lg,
     },
+    dividedFooter: {paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border},
   }),
 );

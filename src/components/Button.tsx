@@ -25,6 +25,7 @@ export interface ButtonProps extends Action {
   /** Overrides the label color of `variant`. */
   tone?: Tone;
   icon?: string;
+  iconTone?: Tone;
   trailingIcon?: string;
   isCompact?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -32,6 +33,7 @@ export interface ButtonProps extends Action {
   isDisabled?: boolean;
   /** Looks disabled but stays pressable, so that `onPress` can explain why. */
   isDimmed?: boolean;
+  maxFontSizeMultiplier?: number;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -42,11 +44,13 @@ export function Button({
   variant = 'primary',
   tone = LABEL_TONES[variant],
   icon,
+  iconTone = tone,
   trailingIcon,
   isCompact = false,
   isLoading = false,
   isDisabled = false,
   isDimmed = false,
+  maxFontSizeMultiplier,
   'aria-label': accessibilityLabel = label,
   style,
 }: ButtonProps) {
@@ -69,11 +73,12 @@ export function Button({
       ]}
     >
       {isLoading && <Spinner tone={tone} />}
-      {icon && !isLoading ? <Icon path={icon} size={iconSize} tone={tone} /> : null}
+      {icon && !isLoading ? <Icon path={icon} size={iconSize} tone={iconTone} /> : null}
       <Text
         variant={isSmall ? 'control' : 'cardTitle'}
         tone={tone}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

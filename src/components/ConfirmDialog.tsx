@@ -72,7 +72,8 @@ const useStyles = createThemedStyles(({colors}) =>
       backgroundColor: colors.surface,
     },
     content: {gap: spacing.sm, padding: spacing.xl},
-    actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: spacing.lg},
+    // Stacked buttons have the confirmation on top, as in a sheet.
+    actions: {flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 10, marginTop: spacing.lg},
     action: {flexGrow: 1},
   }),
 );

@@ -46,5 +46,5 @@ export function Meter({label, segments, max, style}: Props) {
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', gap: 2, height: 7, borderRadius: radius.pill, overflow: 'hidden'},
-  segment: {flexShrink: 1},
+  segment: {flexShrink: 1, minWidth: 4},
 });

@@ -5,7 +5,7 @@ import {FormField} from './FormField';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const MIN_CARD_WIDTH = 88;
+const MIN_CARD_WIDTH = 100;
 
 interface Props<Value> {
   label: string;

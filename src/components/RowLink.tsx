@@ -9,7 +9,17 @@ interface Props {
 
 /** The `trailing` link of a ListRow. Without `onPress` it renders nothing. */
 export function RowLink({onPress, ...labels}: Props) {
-  return onPress && <Button {...labels} variant="link" onPress={onPress} style={styles.link} />;
+  return (
+    onPress && (
+      <Button
+        {...labels}
+        variant="link"
+        maxFontSizeMultiplier={1.3}
+        onPress={onPress}
+        style={styles.link}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({

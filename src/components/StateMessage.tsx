@@ -22,6 +22,9 @@ export function StateMessage({
   secondaryAction,
   role,
 }: StateMessageProps) {
+  // Two actions fill the row, so that they are equally wide when they wrap.
+  const actionStyle = [styles.action, action && secondaryAction && styles.pairedAction];
+
   return (
     <View style={styles.container}>
       {illustration}
@@ -37,9 +40,9 @@ export function StateMessage({
       </View>
       {(action || secondaryAction) && (
         <View style={styles.actions}>
-          {action && <Button style={styles.action} {...action} />}
+          {action && <Button style={actionStyle} {...action} />}
           {secondaryAction && (
-            <Button variant="secondary" style={styles.action} {...secondaryAction} />
+            <Button variant="secondary" style={actionStyle} {...secondaryAction} />
           )}
         </View>
       )}
@@ -58,8 +61,10 @@ const styles = StyleSheet.create({
   },
   text: {width: '100%', maxWidth: 360, gap: spacing.sm},
   action: {minWidth: 144},
+  pairedAction: {flexGrow: 1},
   actions: {
-    alignSelf: 'stretch',
+    width: '100%',
+    maxWidth: 360,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

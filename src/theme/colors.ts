@@ -3,7 +3,7 @@ const fixedColors = {
   onPrimary: '#FFFFFF',
   scrim: '#000000',
   backdrop: 'rgba(0, 0, 0, 0.6)',
-  floatingSurface: 'rgba(11, 14, 20, 0.72)',
+  floatingSurface: 'rgba(11, 14, 20, 0.85)',
   transparent: 'transparent',
 };
 
@@ -43,4 +43,22 @@ export const lightColors: ColorTokens = {
   warning: '#855000',
   danger: '#A8341A',
   highlight: '#C27A00',
+};
+
+/** Translucent backgrounds for text of the same tone. */
+export const darkFills = {
+  secondary: '#A3AAB824',
+  accent: '#8AABFF24',
+  success: '#5FD08A24',
+  warning: '#F2B84B24',
+  danger: '#FF8A7024',
+};
+
+// Tints of bright hues, because a tint of the light theme's dark text colors looks gray.
+export const lightFills: typeof darkFills = {
+  secondary: '#565E6E1A',
+  accent: '#5C8AFF29',
+  success: '#3DCB7633',
+  warning: '#FFB81F3D',
+  danger: '#FF6A4A29',
 };

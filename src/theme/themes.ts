@@ -1,11 +1,6 @@
 import {configureFonts, type MD3Theme} from 'react-native-paper';
-import {darkColors, lightColors, type ColorTokens} from './colors';
+import {darkColors, darkFills, lightColors, lightFills, type ColorTokens} from './colors';
 import {fontFamilies, typography} from './typography';
-
-function addAlpha(hexColor: string, alpha: number): string {
-  const alphaByte = Math.round(alpha * 255);
-  return hexColor + alphaByte.toString(16).padStart(2, '0');
-}
 
 function mapToMaterialRoles(colors: ColorTokens): MD3Theme['colors'] {
   return {
@@ -52,7 +47,6 @@ function mapToMaterialRoles(colors: ColorTokens): MD3Theme['colors'] {
 function createTheme(colorScheme: 'dark' | 'light') {
   const isDark = colorScheme === 'dark';
   const colors = isDark ? darkColors : lightColors;
-  const fillAlpha = isDark ? 0.14 : 0.1;
 
   return {
     dark: isDark,
@@ -70,14 +64,7 @@ function createTheme(colorScheme: 'dark' | 'light') {
       onPrimary: colors.onPrimary,
       inverse: colors.background,
     },
-    /** Translucent backgrounds for text of the same tone. */
-    fills: {
-      secondary: addAlpha(colors.textSecondary, fillAlpha),
-      accent: addAlpha(colors.accent, fillAlpha),
-      success: addAlpha(colors.success, fillAlpha),
-      warning: addAlpha(colors.warning, fillAlpha),
-      danger: addAlpha(colors.danger, fillAlpha),
-    },
+    fills: isDark ? darkFills : lightFills,
   };
 }
 

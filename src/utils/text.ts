@@ -23,6 +23,11 @@ export function matchesPrefixes(words: readonly string[], prefixes: readonly str
 /** The result of `condition && text`. */
 export type OptionalText = string | false | null | undefined;
 
+/** Prevents a line break inside a short `text`. */
+export function makeNonBreaking(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** Joins the facts that are present: `School · Ljubljana · 1.2 km`. */
 export function joinFacts(facts: readonly OptionalText[]): string {
   return facts.filter(Boolean).join(' · ');

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import type {Language, Style, StyleFamily} from '../../api/schema';
+import type {Language, ProfileCard, Style, StyleFamily} from '../../api/schema';
 import {useLanguage} from '../../i18n/useLanguage';
 import {useListStylesQuery} from './api';
 
@@ -9,20 +9,24 @@ interface StyleCatalog {
   /** Returns `slug` itself for a style that is not in `styles`. */
   getStyleName: (slug: string) => string;
   formatStyleNames: (slugs: readonly string[]) => string;
-  /** Returns the family of the first style, which selects the palette of a cover or avatar. */
+  /** Returns the family of the first style, which selects the palette of a cover. */
   getFamily: (slugs: readonly string[]) => StyleFamily | undefined;
+  /** Undefined for a teacher, whose name selects the palette, so that a team is not one color. */
+  getAvatarFamily: (profile: Pick<ProfileCard, 'kind' | 'styles'>) => StyleFamily | undefined;
 }
 
 function createStyleCatalog(styles: readonly Style[] = [], language: Language): StyleCatalog {
   const stylesBySlug = new Map(styles.map(style => [style.slug, style]));
   const nameField = language === 'sl' ? 'nameSl' : 'nameEn';
   const getStyleName = (slug: string) => stylesBySlug.get(slug)?.[nameField] ?? slug;
+  const getFamily = ([firstSlug = '']: readonly string[]) => stylesBySlug.get(firstSlug)?.family;
 
   return {
     styles,
     getStyleName,
     formatStyleNames: slugs => slugs.map(getStyleName).join(', '),
-    getFamily: ([firstSlug = '']) => stylesBySlug.get(firstSlug)?.family,
+    getFamily,
+    getAvatarFamily: profile => (profile.kind === 'school' ? getFamily(profile.styles) : undefined),
   };
 }
 

@@ -14,6 +14,7 @@ export function FollowButton({isCompact, ...target}: FollowTarget & {isCompact?:
     <Button
       label={t(target.isFollowed ? 'following' : 'follow')}
       icon={target.isFollowed ? mdiStar : mdiStarOutline}
+      iconTone={target.isFollowed ? 'highlight' : undefined}
       variant={target.isFollowed ? 'secondary' : 'primary'}
       isCompact={isCompact}
       isDimmed={!isOnline}

@@ -79,7 +79,7 @@ function LoadedRegistrationSheet({event, onClose}: {event: EventDetail; onClose:
         </>
       }
     >
-      <RegistrationResult {...outcome} />
+      <RegistrationResult event={event} {...outcome} />
       {isSeries && <SeriesResult event={event} registrations={createdRegistrations} />}
     </Sheet>
   );

@@ -1,7 +1,8 @@
 export default {
   danceSchool: 'Dance school',
-  followers_one: '{{count, number}} follower',
-  followers_other: '{{count, number}} followers',
+  followers_one: '{{count, number}}\u00a0follower',
+  followers_other: '{{count, number}}\u00a0followers',
+  about: 'About',
   team: 'Team',
   schools: 'Schools',
   upcomingEvents: 'Upcoming events',

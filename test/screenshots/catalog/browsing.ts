@@ -2,7 +2,7 @@ import {failRequests, stallRequests, startOffline} from '../network';
 import {goOffline, pressControl, pressRow, selectOption, waitForText} from '../steps';
 import type {ScreenState} from './screenState';
 
-const FILTERED_SEARCH = '/search?style=lindy-hop&type=workshop,class&level=beginner';
+const FILTERED_SEARCH = '/search?style=lindy-hop&type=workshop,class&level=beginner,advanced';
 
 export const browsingStates: ScreenState[] = [
   {name: 'discover', path: '/', user: 'ana'},
@@ -28,14 +28,14 @@ export const browsingStates: ScreenState[] = [
   {name: 'search-schools', path: '/search?segment=schools'},
   {name: 'search-teachers', path: '/search?segment=teachers', user: 'ana'},
   {name: 'search-filtered', path: FILTERED_SEARCH},
-  {name: 'search-long-text', path: '/search?q=Podravje'},
+  {name: 'search-long-text', path: '/search?q=Mednarodni'},
   {name: 'search-empty', path: '/search?q=xyz&type=festival'},
   {name: 'search-loading', path: '/search', network: stallRequests},
   {name: 'search-error', path: '/search', network: failRequests},
   {
     name: 'search-event-filters',
     path: FILTERED_SEARCH,
-    steps: [pressControl('search:appliedFilters', {total: 4})],
+    steps: [pressControl('search:appliedFilters', {total: 5})],
   },
   {
     name: 'search-teacher-filters',

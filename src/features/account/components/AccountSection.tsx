@@ -6,6 +6,7 @@ import {ListRow} from '../../../components/ListRow';
 import {Spinner} from '../../../components/Spinner';
 import {useConfirm} from '../../../components/useConfirm';
 import {useAppDispatch} from '../../../state/hooks';
+import {mdiCancel, mdiLogout, mdiTrashCanOutline} from '../../../theme/icons.generated';
 import {signOut} from '../../auth/signOut';
 import {DownloadDataRow} from './DownloadDataRow';
 import {SettingsSection} from './SettingsSection';
@@ -33,18 +34,21 @@ export function AccountSection() {
     <SettingsSection title={t('section.account')}>
       <ListGroup>
         <ListRow
+          icon={mdiCancel}
           title={t('navigation:screen.BlockedProfiles')}
           hasChevron
           onPress={() => navigation.navigate('BlockedProfiles')}
         />
         <DownloadDataRow />
         <ListRow
+          icon={mdiLogout}
           title={t('common:signOut')}
           trailing={isSigningOut && <Spinner />}
           disabled={isSigningOut}
           onPress={confirmSignOut}
         />
         <ListRow
+          icon={mdiTrashCanOutline}
           title={t('deletion.open')}
           isDanger
           hasChevron

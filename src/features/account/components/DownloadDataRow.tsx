@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {Spinner} from '../../../components/Spinner';
 import {useDownload} from '../../../hooks/useDownload';
@@ -11,11 +10,10 @@ export function DownloadDataRow({subtitle}: {subtitle?: string}) {
 
   return (
     <ListRow
+      icon={mdiTrayArrowDown}
       title={t('downloadData')}
       subtitle={subtitle}
-      trailing={
-        isDownloading ? <Spinner /> : <Icon path={mdiTrayArrowDown} size={20} tone="secondary" />
-      }
+      trailing={isDownloading && <Spinner />}
       disabled={isDownloading}
       onPress={() => downloadFile('/me/data.json')}
     />

@@ -21,7 +21,7 @@ export const ATTENDEE_COLUMNS = [
   {name: 'name', style: {flex: 5}},
   {name: 'role', style: {flex: 2}},
   {name: 'partner', style: {flex: 3}},
-  {name: 'registeredAt', style: {width: 150}},
+  {name: 'registeredAt', style: {width: 164}},
   {name: 'controls', style: {width: 144, alignItems: 'flex-end'}},
 ] as const;
 
@@ -110,7 +110,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: spacing.sm,
   },

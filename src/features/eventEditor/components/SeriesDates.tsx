@@ -45,7 +45,7 @@ export function SeriesDates({preview: {dates, includedDates, isOverLimit}, onCha
       )}
       <Card style={styles.card}>
         <View style={styles.header}>
-          <Text variant="bodyStrong" aria-live="polite">
+          <Text variant="bodyStrong" aria-live="polite" style={styles.dateCount}>
             {formatDateCount(includedDates)}
           </Text>
           <Text variant="secondary">{t('recurrence.skipHint')}</Text>
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  dateCount: {flexShrink: 1},
   dates: {columnGap: 6, rowGap: 0},
 });

@@ -8,7 +8,7 @@ import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {useFormatters, type Formatters} from '../../../i18n/formatters';
 import {sizes, spacing} from '../../../theme/tokens';
-import {joinFacts} from '../../../utils/text';
+import {joinFacts, makeNonBreaking} from '../../../utils/text';
 import {countLocalDays, getToday, isMultiDayEvent} from '../../../utils/wallClock';
 import {useStyleCatalog} from '../../catalog/useStyleCatalog';
 import {FollowStar} from '../../follows/FollowStar';
@@ -18,6 +18,7 @@ import {EventThumbnail} from './EventThumbnail';
 
 const MIN_SHOWN_DISTANCE_KM = 1;
 const MIN_REGULAR_WIDTH = 360;
+const MIN_STYLE_NAMES_WIDTH = 64;
 const NARROW_THUMBNAIL_SIZE = 72;
 
 interface Props {
@@ -53,6 +54,7 @@ export const EventCard = memo(function EventCardView({event, showsDate, badge, i
   const defaultBadge = useEventBadge(event);
   const shownBadge = badge ?? defaultBadge;
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const maxLineCount = Math.max(2, Math.round(2 * fontScale));
   const {distanceKm = 0} = event;
   const distance = distanceKm >= MIN_SHOWN_DISTANCE_KM && formatters.formatDistance(distanceKm);
   const openEvent = () => navigation.navigate('EventDetail', {eventId: event.id});
@@ -66,21 +68,32 @@ export const EventCard = memo(function EventCardView({event, showsDate, badge, i
             <Text variant="overline" tone="accent">
               {formatSchedule({event, showsDate}, formatters)}
             </Text>
-            {` · ${t(`eventType.${event.type}`)}`}
+            {` · ${makeNonBreaking(t(`eventType.${event.type}`))}`}
           </Text>
-          <Text variant="cardTitle" numberOfLines={2}>
+          <Text variant="cardTitle" numberOfLines={maxLineCount}>
             {event.title}
           </Text>
-          <View style={styles.location}>
-            <Text variant="secondary" numberOfLines={1} style={styles.venue}>
-              {event.venue}
+          {isNarrow ? (
+            <Text variant="secondary" numberOfLines={maxLineCount}>
+              {joinFacts([event.venue, event.city, distance])}
             </Text>
-            <Text variant="secondary" numberOfLines={1} style={styles.city}>
-              {`\u00a0· ${joinFacts([event.city, distance])}`}
-            </Text>
-          </View>
+          ) : (
+            <View style={styles.location}>
+              <Text variant="secondary" numberOfLines={1} style={styles.venue}>
+                {event.venue}
+              </Text>
+              <Text variant="secondary" numberOfLines={1} style={styles.city}>
+                {`\u00a0· ${joinFacts([event.city, distance])}`}
+              </Text>
+            </View>
+          )}
           <View style={styles.footer}>
-            <Text variant="secondary" tone="default" numberOfLines={1} style={styles.styleNames}>
+            <Text
+              variant="secondary"
+              tone="default"
+              numberOfLines={1}
+              style={[styles.styleNames, {flexBasis: MIN_STYLE_NAMES_WIDTH * fontScale}]}
+            >
               {formatStyleNames(event.styles)}
             </Text>
             {shownBadge && <Badge {...shownBadge} />}
@@ -108,7 +121,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     marginTop: 'auto',
   },
-  styleNames: {flexGrow: 1, flexShrink: 1, flexBasis: 48},
+  styleNames: {flexGrow: 1, flexShrink: 1},
   // The star is a sibling of the card, because a button must not contain another control.
   star: {position: 'absolute', top: 2, right: 2},
 });

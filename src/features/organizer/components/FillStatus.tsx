@@ -6,6 +6,7 @@ import {Badge} from '../../../components/Badge';
 import {Meter} from '../../../components/Meter';
 import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme/tokens';
+import {useIsDesktop} from '../../../theme/useIsDesktop';
 
 /** On desktop the statuses of all rows line up in a column of this width. */
 export const STATUS_COLUMN_WIDTH = '32%';
@@ -48,6 +49,7 @@ export function FillStatus({item, trailing, style}: Props) {
 
 function ConfirmedCount({item}: {item: ManagedEvent}) {
   const {t} = useTranslation(['organizer', 'eventEditor']);
+  const isDesktop = useIsDesktop();
   const {capacity} = item;
   const {confirmedCount} = item.counts;
 
@@ -68,7 +70,7 @@ function ConfirmedCount({item}: {item: ManagedEvent}) {
   return (
     <>
       {/* The text beside the meter says the same to a screen reader. */}
-      <View aria-hidden style={styles.meter}>
+      <View aria-hidden style={isDesktop ? styles.desktopMeter : styles.meter}>
         <Meter label={t('fillRate')} segments={[{value: confirmedCount}]} max={capacity} />
       </View>
       <Text variant="secondary" style={styles.label}>
@@ -89,5 +91,6 @@ const styles = StyleSheet.create({
     minHeight: 22,
   },
   meter: {flexGrow: 1, minWidth: 32},
+  desktopMeter: {width: 140, flexShrink: 1},
   label: {flexShrink: 1},
 });

@@ -10,7 +10,7 @@ import {Touchable} from '../../../components/Touchable';
 import {mdiChevronDown, mdiChevronUp} from '../../../theme/icons.generated';
 import {radius, sizes, spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
-import {joinFacts} from '../../../utils/text';
+import {joinFacts, makeNonBreaking} from '../../../utils/text';
 import {EventThumbnail} from '../../events/components/EventThumbnail';
 import {useManagedEvent} from '../useManagedEvent';
 import {FillStatus, STATUS_COLUMN_WIDTH} from './FillStatus';
@@ -37,7 +37,7 @@ export const ManagedEventCard = memo(function ManagedEventCardView({
 
   const subtitle = [
     startLabel,
-    event.seriesRule && t(`recurrenceRule.${event.seriesRule}`),
+    event.seriesRule && makeNonBreaking(t(`recurrenceRule.${event.seriesRule}`)),
     isDesktop && event.venue,
   ];
   const seriesBadge = seriesId !== undefined && (

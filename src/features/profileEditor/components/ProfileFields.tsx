@@ -42,7 +42,7 @@ export function ProfileFields({kind, photoUpload}: Props) {
         />
       )}
       <StylesField />
-      <ProfilePhotoField photoUpload={photoUpload} />
+      <ProfilePhotoField kind={kind} photoUpload={photoUpload} />
       <SectionHeader title={t('sections.location')} />
       <LocationFields />
       <SectionHeader title={t('sections.about')} />
@@ -52,9 +52,9 @@ export function ProfileFields({kind, photoUpload}: Props) {
   );
 }
 
-function ProfilePhotoField({photoUpload}: Pick<Props, 'photoUpload'>) {
+function ProfilePhotoField({kind, photoUpload}: Props) {
   const {t} = useTranslation('profileEditor');
-  const {getFamily} = useStyleCatalog();
+  const {getAvatarFamily} = useStyleCatalog();
   const {name = '', styles = [], photoUrl = ''} = useWatch<ProfileValues>();
   const {errors} = useFormState<ProfileValues>({name: 'photoUrl'});
   return (
@@ -66,7 +66,12 @@ function ProfilePhotoField({photoUpload}: Pick<Props, 'photoUpload'>) {
       upload={photoUpload}
       renderPreview={url =>
         url || name.trim() ? (
-          <Avatar name={name} family={getFamily(styles)} photoUrl={url} size={PHOTO_SIZE} />
+          <Avatar
+            name={name}
+            family={getAvatarFamily({kind, styles})}
+            photoUrl={url}
+            size={PHOTO_SIZE}
+          />
         ) : (
           <IconTile icon={mdiImageOutline} size={PHOTO_SIZE} />
         )

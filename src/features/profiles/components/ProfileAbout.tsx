@@ -39,7 +39,7 @@ function AddressRow({profile}: {profile: Profile}) {
 
 /** The bio, the address and website, and the team of a school or the schools of a teacher. */
 export function ProfileAbout({profile}: {profile: Profile}) {
-  const {t} = useTranslation('events');
+  const {t} = useTranslation('profiles');
   const isDesktop = useIsDesktop();
   const {bio, websiteUrl = ''} = profile;
   // On desktop even a city alone gets its row, so that the side column is never empty.

@@ -38,9 +38,7 @@ export const ProfileCard = memo(function ProfileCardView({profile, trailing}: Pr
           <Text variant="cardTitle" numberOfLines={2}>
             {profile.name}
           </Text>
-          <Text variant="secondary" numberOfLines={2}>
-            {joinFacts([roleLabel, profile.city, distance])}
-          </Text>
+          <Text variant="secondary">{joinFacts([roleLabel, profile.city, distance])}</Text>
           <Text variant="secondary" tone="default" numberOfLines={1}>
             {formatStyleNames(profile.styles)}
           </Text>

@@ -1,17 +1,37 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {IconTile} from '../../../components/IconTile';
+import {Animated, StyleSheet, View} from 'react-native';
+import type {EventCard} from '../../../api/schema';
+import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
-import {spacing} from '../../../theme/tokens';
+import {createThemedStyles} from '../../../theme/createThemedStyles';
+import {useAnimatedProgress} from '../../../theme/motion';
+import {radius, spacing} from '../../../theme/tokens';
+import {useAppTheme} from '../../../theme/useAppTheme';
+import {EventThumbnail} from '../../events/components/EventThumbnail';
 import {STATUS_APPEARANCES} from '../statusAppearances';
 import type {RegistrationOutcome} from '../useRegistrationOutcome';
 
-export function RegistrationResult({status, title, summary}: RegistrationOutcome) {
+type Props = RegistrationOutcome & {event: EventCard};
+
+export function RegistrationResult({event, status, title, summary}: Props) {
   const {t} = useTranslation('registrations');
+  const styles = useStyles();
+  const {tones} = useAppTheme();
+  const {icon, tone} = STATUS_APPEARANCES[status];
+  const {progress: scale} = useAnimatedProgress(1, {initialValue: 0});
 
   return (
     <View style={styles.result}>
-      <IconTile {...STATUS_APPEARANCES[status]} size={72} />
+      <View>
+        <View style={styles.artwork}>
+          <EventThumbnail event={event} size={104} borderRadius={radius.sheet} />
+        </View>
+        <Animated.View
+          style={[styles.statusIcon, {backgroundColor: tones[tone], transform: [{scale}]}]}
+        >
+          <Icon path={icon} size={26} tone="inverse" />
+        </Animated.View>
+      </View>
       <Text role="alert" variant="detailTitle" align="center" style={styles.title}>
         {title}
       </Text>
@@ -25,12 +45,24 @@ export function RegistrationResult({status, title, summary}: RegistrationOutcome
   );
 }
 
-const styles = StyleSheet.create({
-  result: {
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
-  title: {marginTop: spacing.sm},
-});
+const useStyles = createThemedStyles(({colors}) =>
+  StyleSheet.create({
+    result: {
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingTop: spacing.lg,
+      paddingBottom: spacing.xs,
+    },
+    artwork: {transform: [{rotate: '-6deg'}]},
+    statusIcon: {
+      position: 'absolute',
+      right: -spacing.screen,
+      bottom: -spacing.md,
+      padding: 7,
+      borderRadius: radius.pill,
+      borderWidth: 4,
+      borderColor: colors.background,
+    },
+    title: {marginTop: spacing.screen},
+  }),
+);

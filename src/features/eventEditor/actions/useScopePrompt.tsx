@@ -7,6 +7,7 @@ import {ModalSheet} from '../../../components/ModalSheet';
 import {OptionCards} from '../../../components/OptionCards';
 import {Text} from '../../../components/Text';
 import type {ConfirmOptions} from '../../../components/useConfirm';
+import {useIsWithinDoubleTap} from '../../../hooks/useIsWithinDoubleTap';
 import {useFormatters} from '../../../i18n/formatters';
 import {spacing} from '../../../theme/tokens';
 import {AudienceSummary} from './AudienceSummary';
@@ -66,6 +67,7 @@ function ScopeForm({
 }: PromptOptions & {onAnswer: AnswerHandler}) {
   const {t} = useTranslation(['eventEditor', 'common']);
   const {formatDate} = useFormatters();
+  const isWithinDoubleTap = useIsWithinDoubleTap();
   const [scope, setScope] = useState<SeriesScope>('this');
   const options = SCOPES.map(value => ({
     value,
@@ -84,6 +86,7 @@ function ScopeForm({
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
+          isDisabled={isDestructive && isWithinDoubleTap}
           onPress={() => onAnswer(scope)}
         />
         <Button

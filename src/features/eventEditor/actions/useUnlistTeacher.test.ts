@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildList, buildManagedProfile, buildTeacherCard} from '../../../../test/builders';
-import {pressButton, pressControl} from '../../../../test/press';
+import {pressButton, pressButtonAndWait, pressControl} from '../../../../test/press';
 import {renderEventDetail} from '../../../../test/renderEventDetail';
 
 const UNLIST_ROUTE = 'DELETE /events/event-1/teachers/teacher-1';
@@ -24,7 +24,7 @@ async function openEventMenu(overrides = {}) {
 it("removes the user's own teacher profile from the event", async () => {
   const {api} = await openEventMenu();
 
-  await pressButton(/^Remove my profile/);
+  await pressButtonAndWait(/^Remove my profile/);
   await pressButton('Remove');
 
   expect(await screen.findByText('Your profile was removed from the event')).toBeVisible();
@@ -34,7 +34,7 @@ it("removes the user's own teacher profile from the event", async () => {
 it('removes the profile from the following occurrences too', async () => {
   const {api} = await openEventMenu({seriesId: 'series-1'});
 
-  await pressButton(/^Remove my profile/);
+  await pressButtonAndWait(/^Remove my profile/);
   await pressControl('radio', /^This and following/);
   await pressButton('Remove');
 

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildEventDetail, buildList, buildManagedEvent} from '../../../../test/builders';
-import {pressButton} from '../../../../test/press';
+import {pressButton, pressButtonAndWait} from '../../../../test/press';
 import {renderOrganizerArea} from '../../../../test/renderOrganizerArea';
 
 const ACTIONS = [
@@ -74,7 +74,7 @@ it('marks the row after a cancellation', async () => {
   api.setResponse('POST /events/event-1/cancel', buildEventDetail({status: 'cancelled'}));
   api.setResponse('GET /me/managed-events', buildList([buildManagedEvent({status: 'cancelled'})]));
 
-  await pressButton('Cancel event');
+  await pressButtonAndWait('Cancel event');
   await pressButton('Yes, cancel it');
 
   expect(await screen.findByText('Cancelled')).toBeVisible();
@@ -100,4 +100,13 @@ it('warns before publishing a draft that starts in the past', async () => {
   await pressButton('Publish');
 
   expect(await screen.findByText(/^The start date is in the past/)).toBeOnTheScreen();
+});
+
+it('does not cancel on the second tap of a double tap', async () => {
+  const {api} = await openEventMenu();
+
+  await pressButton('Cancel event');
+  await pressButtonAndWait('Yes, cancel it');
+
+  expect(api.getRequests('POST /events/:id/cancel')).toEqual([]);
 });

@@ -1,14 +1,7 @@
-import {Activity, useContext, useEffect, useEffectEvent, useId, type ReactNode} from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Modal,
-  Platform,
-  StyleSheet,
-  View,
-  type ViewInstance,
-} from 'react-native';
+import {Activity, useContext, useEffect, useId, type ReactNode} from 'react';
+import {Keyboard, Modal, Platform, StyleSheet, View, type ViewInstance} from 'react-native';
 import {Portal} from 'react-native-paper';
+import {useHardwareBack} from '../hooks/useHardwareBack';
 import {OverlayContext} from './overlayContext';
 import {ToastOutlet} from './ToastOutlet';
 
@@ -43,18 +36,10 @@ function WebContainer({label, isFocused, onRequestClose, children}: ContainerPro
  * sheet or the photo picker.
  */
 function PhoneContainer({isFocused, onRequestClose, children}: ContainerProps) {
-  const requestClose = useEffectEvent(onRequestClose);
-
-  useEffect(() => {
-    if (!isFocused) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused]);
+  useHardwareBack(isFocused, () => {
+    onRequestClose();
+    return true;
+  });
 
   return (
     <View aria-modal={isFocused} onAccessibilityEscape={onRequestClose} style={styles.layer}>

@@ -1,6 +1,6 @@
 import {NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {OverlayProvider} from '../components/OverlayProvider';
 import {SocketConnection} from '../features/live/SocketConnection';
 import {NotificationListener} from '../features/notifications/NotificationListener';
@@ -45,8 +45,7 @@ export function Navigation() {
             <RootStack />
           </View>
         </View>
-        {/* A phone bundle already contains every screen. */}
-        {Platform.OS === 'web' && <ScreenPreloader />}
+        <ScreenPreloader />
         <SocketConnection />
         {currentRouteName !== undefined && <NotificationListener />}
       </OverlayProvider>

@@ -54,9 +54,10 @@ export const EventCard = memo(function EventCardView({event, showsDate, badge, i
   const defaultBadge = useEventBadge(event);
   const shownBadge = badge ?? defaultBadge;
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
-  const maxLineCount = Math.max(2, Math.round(2 * fontScale));
+  const titleLineCount = Math.max(2, Math.round(2 * fontScale));
   const {distanceKm = 0} = event;
   const distance = distanceKm >= MIN_SHOWN_DISTANCE_KM && formatters.formatDistance(distanceKm);
+  const cityLine = joinFacts([event.city, distance]);
   const openEvent = () => navigation.navigate('EventDetail', {eventId: event.id});
 
   return (
@@ -70,20 +71,23 @@ export const EventCard = memo(function EventCardView({event, showsDate, badge, i
             </Text>
             {` · ${makeNonBreaking(t(`eventType.${event.type}`))}`}
           </Text>
-          <Text variant="cardTitle" numberOfLines={maxLineCount}>
+          <Text variant="cardTitle" numberOfLines={titleLineCount}>
             {event.title}
           </Text>
           {isNarrow ? (
-            <Text variant="secondary" numberOfLines={maxLineCount}>
-              {joinFacts([event.venue, event.city, distance])}
-            </Text>
+            <View>
+              <Text variant="secondary" numberOfLines={1}>
+                {event.venue}
+              </Text>
+              <Text variant="secondary">{cityLine}</Text>
+            </View>
           ) : (
             <View style={styles.location}>
               <Text variant="secondary" numberOfLines={1} style={styles.venue}>
                 {event.venue}
               </Text>
               <Text variant="secondary" numberOfLines={1} style={styles.city}>
-                {`\u00a0· ${joinFacts([event.city, distance])}`}
+                {`\u00a0· ${cityLine}`}
               </Text>
             </View>
           )}

@@ -14,9 +14,9 @@ export const pressRow = (key, values?) => (page, t) =>
     .last()
     .click();
 
-export const selectOption = key => (page, t) =>
+export const selectOption = (key, values?) => (page, t) =>
   page
-    .getByRole('radio', {name: t(key)})
+    .getByRole('radio', {name: t(key, values)})
     .last()
     .click();
 

@@ -1,7 +1,14 @@
 import {LONG_USER} from '../extraData';
 import {stallRequests} from '../network';
-import {enterText, pressControl, pressRow, requestCode, verifyNewAddress} from '../steps';
-import type {ScreenState} from './screenState';
+import {
+  enterText,
+  pressControl,
+  pressRow,
+  requestCode,
+  verifyNewAddress,
+  waitForText,
+} from '../steps';
+import {UNIQUE_USER, type ScreenState} from './screenState';
 
 export const accountStates: ScreenState[] = [
   {name: 'sign-in', path: '/sign-in'},
@@ -14,6 +21,15 @@ export const accountStates: ScreenState[] = [
     name: 'sign-in-code',
     path: '/events/{Swingout clinic}',
     steps: [pressControl('registrations:action.open'), requestCode],
+  },
+  {
+    name: 'sign-in-wrong-code',
+    path: '/sign-in',
+    steps: [
+      requestCode,
+      enterText('auth:code.label', '000000'),
+      page => page.getByRole('alert').waitFor(),
+    ],
   },
   {name: 'sign-in-name', path: '/sign-in', steps: [verifyNewAddress]},
 
@@ -36,6 +52,16 @@ export const accountStates: ScreenState[] = [
     path: '/delete-account',
     user: 'ana',
     steps: [pressControl('account:deletion.submit')],
+  },
+  {
+    name: 'delete-account-done',
+    path: '/delete-account',
+    user: UNIQUE_USER,
+    steps: [
+      pressControl('account:deletion.submit'),
+      pressControl('account:deletion.confirm.submit'),
+      waitForText('account:deletion.done.title'),
+    ],
   },
   {name: 'delete-account-signed-out', path: '/delete-account'},
 

@@ -28,6 +28,11 @@ export const browsingStates: ScreenState[] = [
   {name: 'search-schools', path: '/search?segment=schools'},
   {name: 'search-teachers', path: '/search?segment=teachers', user: 'ana'},
   {name: 'search-filtered', path: FILTERED_SEARCH},
+  {
+    name: 'search-keyboard-focus',
+    path: '/search',
+    steps: [page => page.getByRole('radio', {checked: true}).press('ArrowRight')],
+  },
   {name: 'search-long-text', path: '/search?q=Mednarodni'},
   {name: 'search-empty', path: '/search?q=xyz&type=festival'},
   {name: 'search-loading', path: '/search', network: stallRequests},

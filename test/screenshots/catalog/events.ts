@@ -12,6 +12,12 @@ import {UNIQUE_USER, type ScreenState} from './screenState';
 
 const WORKSHOP = '/events/{Swingout clinic}';
 const giveConsent = toggleCheckbox('registrations:form.consent');
+const registerForSeries = [
+  selectOption('registrations:scope.following'),
+  giveConsent,
+  pressControl('registrations:form.submit'),
+  waitForText('registrations:result.title'),
+];
 
 export const eventStates: ScreenState[] = [
   {name: 'event-open', path: WORKSHOP},
@@ -94,17 +100,22 @@ export const eventStates: ScreenState[] = [
     name: 'registration-series-result',
     path: '/events/{Tedenska vaja}/register',
     user: UNIQUE_USER,
-    steps: [
-      selectOption('registrations:scope.following'),
-      giveConsent,
-      pressControl('registrations:form.submit'),
-      waitForText('registrations:result.title'),
-    ],
+    steps: registerForSeries,
   },
   {
     name: 'registration-cancel',
     path: WORKSHOP,
     user: 'ana',
     steps: [pressControl('registrations:cancel.action')],
+  },
+  {
+    name: 'registration-cancel-series',
+    path: '/events/{Tedenska vaja}/register',
+    user: UNIQUE_USER,
+    steps: [
+      ...registerForSeries,
+      pressControl('done'),
+      pressControl('registrations:cancel.action'),
+    ],
   },
 ];

@@ -45,6 +45,12 @@ export const organizerStates: ScreenState[] = [
   },
   {name: 'organizer-profiles', path: '/organizer/profiles', user: 'nika'},
   {
+    name: 'organizer-profile-menu',
+    path: '/organizer/profiles',
+    user: 'nika',
+    steps: [pressControl('components:openMenu', {name: 'Studio Ritem'})],
+  },
+  {
     name: 'organizer-new-profile',
     path: '/organizer/profiles',
     user: 'nika',
@@ -52,12 +58,13 @@ export const organizerStates: ScreenState[] = [
   },
 
   {
-    name: 'statistics',
+    name: 'statistics-period',
     path: STATISTICS,
     user: 'nika',
+    isLong: true,
     steps: [selectOption('statistics:period.fourWeeks')],
   },
-  {name: 'statistics-all-time', path: STATISTICS, user: 'nika', isLong: true},
+  {name: 'statistics', path: STATISTICS, user: 'nika'},
   {name: 'statistics-long-text', path: STATISTICS, user: LONG_USER, isLong: true},
   {
     name: 'statistics-profile-picker',

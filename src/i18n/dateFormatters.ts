@@ -75,6 +75,11 @@ export function createDateFormatters(language: Language) {
     return `${formatDate(time)}, ${formatTime(time)}`;
   }
 
+  /** `Sun 10 Jan, 11:00`, or `Sun 10 Jan` for an all-day event */
+  function formatEventStart(startAt: string, endAt: string): string {
+    return isAllDayEvent(startAt, endAt) ? formatDate(startAt) : formatDateTime(startAt);
+  }
+
   /** `22–24 Jan` or `30 Jan – 2 Feb`; both ends are inclusive. */
   function formatDateRange(start: string, end: string): string {
     if (getLocalDate(start) === getLocalDate(end)) {
@@ -134,6 +139,7 @@ export function createDateFormatters(language: Language) {
     formatTimeRange,
     formatDate,
     formatDateTime,
+    formatEventStart,
     formatDateRange,
     formatEventDates,
     formatDateTimeRange,

@@ -79,3 +79,9 @@ it.each([
 ])('shows no times for an all-day event that ends at %s', (endAt, expected) => {
   expect(en.formatDateTimeRange('2027-02-05T00:00:00+01:00', endAt)).toBe(expected);
 });
+
+it('shows the start of an all-day event as its date', () => {
+  expect(en.formatEventStart('2027-02-05T00:00:00+01:00', '2027-02-06T00:00:00+01:00')).toBe(
+    'Fri 5 Feb',
+  );
+});

@@ -28,7 +28,7 @@ import {useMessageForm} from './useMessageForm';
 
 export function NotifyAttendeesSheet({navigation, route}: ScreenProps<'NotifyAttendees'>) {
   const {t} = useTranslation(['attendees', 'common', 'errors']);
-  const {formatDateTime} = useFormatters();
+  const {formatEventStart} = useFormatters();
   const {eventId} = route.params;
   const user = useCurrentUser();
   const isOnline = useIsOnline();
@@ -87,7 +87,7 @@ export function NotifyAttendeesSheet({navigation, route}: ScreenProps<'NotifyAtt
     <Sheet
       ref={sheetRef}
       title={t('notify.title')}
-      subtitle={event && `${event.title} · ${formatDateTime(event.startAt)}`}
+      subtitle={event && `${event.title} · ${formatEventStart(event.startAt, event.endAt)}`}
       canClose={() => !isSubmitting && confirmLeaving()}
       onClose={navigation.goBack}
       footer={footer}

@@ -23,7 +23,7 @@ import {useRegistrationOutcome} from './useRegistrationOutcome';
 
 function LoadedRegistrationSheet({event, onClose}: {event: EventDetail; onClose: () => void}) {
   const {t} = useTranslation(['registrations', 'events', 'common']);
-  const {formatDateTime} = useFormatters();
+  const {formatEventStart} = useFormatters();
   const showToast = useToast();
   const sheetRef = useRef<SheetHandle>(null);
   const {addToCalendar} = useEventLinks(event, event);
@@ -31,7 +31,7 @@ function LoadedRegistrationSheet({event, onClose}: {event: EventDetail; onClose:
   const outcome = useRegistrationOutcome(event, createdRegistrations);
   const {isDirty, isSubmitting} = form.formState;
   const {confirmLeaving} = useDiscardGuard(isDirty && !outcome);
-  const subtitle = `${event.title} · ${formatDateTime(event.startAt)}`;
+  const subtitle = `${event.title} · ${formatEventStart(event.startAt, event.endAt)}`;
 
   if (!outcome) {
     return (

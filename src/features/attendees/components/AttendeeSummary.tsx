@@ -17,7 +17,7 @@ export function AttendeeSummary({
   checkedInCount: number;
 }) {
   const {t} = useTranslation(['attendees', 'registrations', 'common']);
-  const {formatDateTime} = useFormatters();
+  const {formatEventStart} = useFormatters();
   const {capacity, roleRequired} = event;
   const {confirmedCount, leaderCount, followerCount} = event.counts;
   const countLabels = [
@@ -37,7 +37,7 @@ export function AttendeeSummary({
           <Text variant="cardTitle" numberOfLines={2}>
             {event.title}
           </Text>
-          <Text variant="secondary">{formatDateTime(event.startAt)}</Text>
+          <Text variant="secondary">{formatEventStart(event.startAt, event.endAt)}</Text>
         </View>
         {event.status === 'cancelled' ? (
           <Badge tone="danger" label={t('common:eventStatus.cancelled')} />

@@ -22,7 +22,7 @@ interface Props {
 
 export function CancelRegistrationButton({event, registration}: Props) {
   const {t} = useTranslation('registrations');
-  const {formatDateTime} = useFormatters();
+  const {formatEventStart} = useFormatters();
   const confirm = useConfirm();
   const showToast = useToast();
   const isOnline = useIsOnline();
@@ -82,7 +82,7 @@ export function CancelRegistrationButton({event, registration}: Props) {
         actions={[
           {
             label: t('scope.this'),
-            subtitle: formatDateTime(event.startAt),
+            subtitle: formatEventStart(event.startAt, event.endAt),
             icon: mdiCalendarBlankOutline,
             onPress: () => confirmAndCancel('this'),
           },

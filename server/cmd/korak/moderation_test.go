@@ -39,7 +39,9 @@ Open reports: 1`, runOperatorCommand(server, "reports", "list"))
 func TestReportsListEscapesControlCharacters(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	reportEvent(server, "a\x1b[2J\r\n\u009b\u202eb")
+	reportEvent(server, "")
+	// The API drops most control characters, so the comment is stored directly.
+	server.ExecSQL(`UPDATE reports SET comment = ?`, "a\x1b[2J\r\n\u009b\u202eb")
 
 	assert.Contains(t, runOperatorCommand(server, "reports", "list"), `"a\x1b[2J\r\n\u009b\u202eb"`)
 }

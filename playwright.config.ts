@@ -17,8 +17,9 @@ export default defineConfig({
     timezoneId: 'Europe/Ljubljana',
     screenshot: 'only-on-failure',
   },
+  // A test tagged @desktop runs at both widths, and one tagged @sidebar only at the desktop width.
   projects: [
-    {name: 'phone', use: {viewport: {width: 390, height: 844}}},
-    {name: 'desktop', grep: /@desktop/, use: {viewport: {width: 1280, height: 800}}},
+    {name: 'phone', grepInvert: /@sidebar/, use: {viewport: {width: 390, height: 844}}},
+    {name: 'desktop', grep: /@desktop|@sidebar/, use: {viewport: {width: 1280, height: 800}}},
   ],
 });

@@ -124,7 +124,7 @@ test('a new event survives a reload once its draft is saved', async ({api, openA
   await expectText(page, 'Balboa basics');
 });
 
-test('the sidebar returns to a new event that is being typed @desktop', async ({api, openApp}) => {
+test('the sidebar returns to a new event that is being typed @sidebar', async ({api, openApp}) => {
   const page = await openAsOrganizer({api, openApp}, '/organizer/events/new');
   await fillField(page, 'Title', 'Balboa basics');
   await pressButton(page, 'Statistics');

@@ -45,7 +45,7 @@ test('another account does not inherit the form of a revoked session', async ({a
   await expectText(page, "You can't edit this event");
 });
 
-test('sign-in returns to its own screen after an abandoned one @desktop', async ({
+test('sign-in returns to its own screen after an abandoned one @sidebar', async ({
   api,
   openApp,
 }) => {

@@ -5,7 +5,6 @@ import {SegmentedControl} from '../../../components/SegmentedControl';
 import {sizes, spacing} from '../../../theme/tokens';
 import {useIsDesktop} from '../../../theme/useIsDesktop';
 import {SEGMENTS} from '../searchFilters';
-import type {SearchState} from '../useSearchState';
 import {AppliedFilterChips, type AppliedFilterChipsProps} from './AppliedFilterChips';
 import {FilterButton} from './FilterButton';
 import {SearchTextField} from './SearchTextField';

@@ -87,7 +87,7 @@ function EventFiguresRowContent({event}: Props) {
   const navigation = useNavigation();
   const isDesktop = useIsDesktop();
   const figures = useFigures(event);
-  const {eventId, title, status, startAt} = event;
+  const {eventId, status, startAt} = event;
   const subtitle = joinFacts([
     status === 'cancelled' && t('eventStatus.cancelled'),
     formatDateTime(startAt),

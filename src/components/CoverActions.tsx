@@ -6,7 +6,7 @@ import {IconButton} from './IconButton';
 interface Props {
   /** Omit it to hide the share button. */
   onShare?: () => void;
-  /** Omit it while loading to dim the menu button. */
+  /** Omit it while loading: the button is dimmed, and a press opens the menu once it exists. */
   renderMenu?: (sheetProps: {isOpen: boolean; onClose: () => void}) => ReactNode;
 }
 
@@ -29,9 +29,9 @@ export function CoverActions({onShare, renderMenu}: Props) {
         variant="floating"
         icon={mdiDotsHorizontal}
         label={t('moreActions')}
-        aria-expanded={isMenuOpen}
+        aria-expanded={isMenuOpen && renderMenu !== undefined}
         isDimmed={!renderMenu}
-        onPress={() => setIsMenuOpen(renderMenu !== undefined)}
+        onPress={() => setIsMenuOpen(true)}
       />
       {renderMenu?.({isOpen: isMenuOpen, onClose: () => setIsMenuOpen(false)})}
     </>
